@@ -1,0 +1,13 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The source of business time. Injected so that tests and the dev environment can adjust it. */
+export interface Clock {
+  getTimeMs(): number;
+}
+
+export function toIsoString(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
