@@ -1,0 +1,52 @@
+import type { Month } from '@goodspoke/core';
+import { buildSelectList, type SqlClient } from './SqlClient';
+
+export interface ChallengeRecord {
+  month: Month;
+  targetMeters: number;
+  charityName: string;
+  charityBlurb: string;
+  ratePerKm: number;
+  targetReachedAt: string | null;
+}
+
+const CHALLENGE_FIELDS = [
+  'month',
+  'targetMeters',
+  'charityName',
+  'charityBlurb',
+  'ratePerKm',
+  'targetReachedAt',
+] as const;
+const CHALLENGE_COLUMNS = buildSelectList('month_challenges', CHALLENGE_FIELDS);
+
+export class ChallengeRepository {
+  constructor(private readonly sql: SqlClient) {}
+
+  findByMonth(month: Month): Promise<ChallengeRecord | null> {
+    return this.sql.queryFirstRow(
+      `SELECT ${CHALLENGE_COLUMNS} FROM month_challenges WHERE month = $1`,
+      [month],
+    );
+  }
+
+  async upsertChallenge(record: ChallengeRecord): Promise<void> {
+    await this.sql.insertRecord(
+      'month_challenges',
+      CHALLENGE_FIELDS,
+      record,
+      `ON CONFLICT (month) DO UPDATE SET target_meters = excluded.target_meters,
+         charity_name = excluded.charity_name, charity_blurb = excluded.charity_blurb,
+         rate_per_km = excluded.rate_per_km, target_reached_at = excluded.target_reached_at`,
+    );
+  }
+
+  /** Sets `targetReachedAt`, once, for each of `months` whose community total meets its target. */
+  async markReachedTargets(months: Month[], now: string): Promise<void> {
+    await this.sql.executeStatement(
+      `UPDATE month_challenges SET target_reached_at = $2 FROM community_totals
+       WHERE month = ANY($1) AND period = month AND target_reached_at IS NULL AND meters >= target_meters`,
+      [months, now],
+    );
+  }
+}
