@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { type ColorName, RADIUS, SPACING } from '../../styles/theme';
+import { createThemedStyles, useTheme } from '../../styles/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+
+export interface BadgeProps {
+  label: string;
+  icon: IconName;
+  /** `accent` is the achieved state, and `textMuted` the inactive one. */
+  color: ColorName;
+  testID?: string;
+}
+
+export function Badge({ label, icon, color, testID }: BadgeProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isInactive = color === 'textMuted';
+  return (
+    <Row
+      gap="xs"
+      style={[
+        styles.badge,
+        color === 'accent' && styles.tinted,
+        !isInactive && { borderColor: colors[color] },
+      ]}
+    >
+      <Icon name={icon} size={18} color={color} />
+      <AppText
+        variant={isInactive ? 'caption' : 'captionStrong'}
+        color={color}
+        style={styles.label}
+        testID={testID}
+      >
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    flexShrink: 1,
+    minHeight: 32,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.sm + SPACING.xs,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tinted: { backgroundColor: colors.surfaceTint },
+  label: { flexShrink: 1 },
+}));

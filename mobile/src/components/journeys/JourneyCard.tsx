@@ -1,0 +1,46 @@
+import { type ReactNode, useMemo } from 'react';
+import { useDistanceUnit } from '../../hooks/useDistanceUnit';
+import { listJourneyPolylines, type LocalJourney } from '../../offline/localJourney';
+import { formatDay, formatTime } from '../../utils/formatDate';
+import { formatDistance } from '../../utils/formatNumber';
+import { formatJourneyTitle } from '../../utils/journeyText';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/Layout';
+import { JourneyStatus } from './JourneyStatus';
+import { PathOutline } from './PathOutline';
+
+interface JourneyCardProps {
+  journey: LocalJourney;
+  nowMs: number;
+  onPress: () => void;
+  testID?: string;
+}
+
+export function JourneyCard({ journey, nowMs, onPress, testID }: JourneyCardProps): ReactNode {
+  const unit = useDistanceUnit();
+  const polylines = useMemo(() => listJourneyPolylines(journey), [journey]);
+  const startedAtMs = Date.parse(journey.startedAt);
+  const isRejected = journey.status === 'rejected';
+  return (
+    <Card onPress={onPress} testID={testID}>
+      <Row>
+        <PathOutline polylines={polylines} color={isRejected ? 'textMuted' : 'accent'} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{formatJourneyTitle(journey)}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatDay(startedAtMs, nowMs)}, {formatTime(startedAtMs)}
+          </AppText>
+          <JourneyStatus journey={journey} />
+        </Column>
+        <AppText
+          variant="heading"
+          color={isRejected ? 'textMuted' : 'text'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatDistance(journey.trailKm, unit)}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}

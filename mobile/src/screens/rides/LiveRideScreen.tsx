@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/common/Banner';
+import { IconButton } from '../../components/common/IconButton';
+import { Column, Row } from '../../components/common/Layout';
+import { TrailMap } from '../../components/map/TrailMap';
+import { GpsStatusBadge } from '../../components/tracking/GpsStatusBadge';
+import { LiveRideCard } from '../../components/tracking/LiveRideCard';
+import { LocationProblemBanner } from '../../components/tracking/LocationProblemBanner';
+import { useAppSelector } from '../../hooks/useStore';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/theme';
+import { createThemedStyles, useTheme } from '../../styles/useTheme';
+import type { ScreenProps } from '../routes';
+
+export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const ride = useAppSelector((state) => state.tracking.ride);
+  if (ride.phase !== 'recording') return null;
+
+  const paddingTop = safeArea.top + SPACING.md;
+  const paddingBottom = safeArea.bottom + SPACING.md;
+  return (
+    <View style={[styles.screen, { paddingTop, paddingBottom }]} testID="live-ride-screen">
+      <View style={StyleSheet.absoluteFill}>
+        <TrailMap
+          pathPolylines={ride.completedPolylines}
+          activePolyline={ride.activePolyline}
+          position={ride.latestFix}
+          insets={{ top: paddingTop + MIN_TOUCH_SIZE, bottom: paddingBottom + panelHeight }}
+          colors={{ position: ride.latestFix?.isOnTrail ? colors.accent : colors.warning }}
+        />
+      </View>
+      <Row style={styles.topBar}>
+        <IconButton
+          icon="chevron-down"
+          label="Back to Dashboard, keep recording"
+          onPress={() => navigation.goBack()}
+          style={styles.backButton}
+        />
+        <Row isFlexible justify="center">
+          <GpsStatusBadge fix={ride.latestFix} />
+        </Row>
+      </Row>
+      <Column gap="sm" onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+        <LocationProblemBanner />
+        {ride.hasWriteError && (
+          <Banner
+            tone="danger"
+            message="We can’t save this ride to your phone just now. Keep Goodspoke running and free up some storage; we’ll keep trying."
+          />
+        )}
+        <LiveRideCard ride={ride} />
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.background,
+  },
+  topBar: { paddingRight: MIN_TOUCH_SIZE + SPACING.sm },
+  backButton: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

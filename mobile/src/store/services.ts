@@ -1,0 +1,57 @@
+import { ApiClient } from '../api/ApiClient';
+import { TokenStore } from '../api/TokenStore';
+import { JourneyRepository } from '../offline/JourneyRepository';
+import { JsonStorage } from '../offline/JsonStorage';
+import { RecordingRepository } from '../offline/RecordingRepository';
+import { TrailRepository } from '../offline/TrailRepository';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { TrailCache } from '../sync/TrailCache';
+import { UploadQueue } from '../sync/UploadQueue';
+import { RideRecorder } from '../tracking/RideRecorder';
+import { TrackingController } from '../tracking/TrackingController';
+
+/** The app's long-lived objects. None depends on React or Redux. */
+export interface AppServices {
+  platform: PlatformServices;
+  apiClient: ApiClient;
+  storage: JsonStorage;
+  journeys: JourneyRepository;
+  recordings: RecordingRepository;
+  trailCache: TrailCache;
+  uploadQueue: UploadQueue;
+  recorder: RideRecorder;
+  tracking: TrackingController;
+}
+
+export function createAppServices(platform: PlatformServices): AppServices {
+  const { clock, database } = platform;
+  const apiClient = new ApiClient(platform, new TokenStore(platform.secureStorage, clock));
+  const storage = new JsonStorage(platform.storage);
+  const journeys = new JourneyRepository(database);
+  const recordings = new RecordingRepository(database);
+  const trailCache = new TrailCache(apiClient, new TrailRepository(database));
+  const uploadQueue = new UploadQueue(apiClient, journeys, clock);
+  const recorder = new RideRecorder({
+    recordings,
+    journeys,
+    clock,
+    getTrailIndex: () => trailCache.getTrailIndex(),
+  });
+  const tracking = new TrackingController({
+    platform,
+    storage,
+    recorder,
+    uploadPendingJourneys: () => uploadQueue.processQueue(),
+  });
+  return {
+    platform,
+    apiClient,
+    storage,
+    journeys,
+    recordings,
+    trailCache,
+    uploadQueue,
+    recorder,
+    tracking,
+  };
+}
