@@ -1,0 +1,14 @@
+import { BUNDLED_TRAIL } from '@goodspoke/core';
+import type { Dependencies } from '@goodspoke/server/src/dependencies';
+import { seedChallenges } from './seedChallenges';
+import { seedJourneys } from './seedJourneys';
+import { seedUsers } from './seedUsers';
+
+/** Creates invented data relative to the current date. */
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  const { trails } = dependencies.database;
+  if (!(await trails.findCurrentVersion())) await trails.publishTrail(BUNDLED_TRAIL);
+  const users = await seedUsers(dependencies);
+  await seedChallenges(dependencies);
+  await seedJourneys(dependencies, [...users.riders, users.organiser, users.captain]);
+}
