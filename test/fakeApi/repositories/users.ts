@@ -1,0 +1,48 @@
+const CASCADING_TABLES = [
+  'refreshTokens',
+  'memberships',
+  'journeys',
+  'tombstones',
+  'userTotals',
+  'memberTotals',
+];
+// Mail jobs have no foreign key.
+const UNCONSTRAINED_TABLES = ['mailJobs'];
+
+export function createUserRepository(tables) {
+  function findUser(condition) {
+    const user = tables.findRow('users', condition);
+    return (
+      user && {
+        ...user,
+        teamId: tables.findRow('memberships', { userId: user.id, leftAt: null })?.teamId ?? null,
+      }
+    );
+  }
+
+  return {
+    findById: async (id) => findUser({ id }),
+    findByAuthSubject: async (authSubject) => findUser({ authSubject }),
+    lockById: async (id) => findUser({ id }) !== null,
+    insertIfAbsent: async (user) => {
+      if (!findUser({ authSubject: user.authSubject })) tables.insertRow('users', user);
+    },
+    updateUser: async (user) => void tables.updateRows('users', { id: user.id }, user),
+    deleteById: async (userId) => {
+      tables.deleteRows('users', { id: userId });
+      for (const tableName of CASCADING_TABLES) tables.deleteRows(tableName, { userId });
+      // Every other foreign key to users is ON DELETE SET NULL.
+      for (const tableName of Object.keys(tables.rowsByTable).filter(
+        (name) => !UNCONSTRAINED_TABLES.includes(name),
+      )) {
+        tables.replaceRows(tableName, (rows) =>
+          rows.map((row) =>
+            Object.fromEntries(
+              Object.entries(row).map(([name, value]) => [name, value === userId ? null : value]),
+            ),
+          ),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { runDatabaseCommand } from './globalSetup.mjs';
+
+export default function dropTestDatabases() {
+  runDatabaseCommand('drop-all');
+}
