@@ -5,6 +5,7 @@ import type { Dependencies } from '@goodspoke/server/src/dependencies';
 import { createLogger } from '@goodspoke/server/src/logger';
 import { createSmtpMailer } from '@goodspoke/server/src/mail/mailer';
 import type { RateLimiters } from '@goodspoke/server/src/rateLimiters';
+import { startMailWorker } from '@goodspoke/server/src/services/mailQueue';
 import express, { type RequestHandler } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -60,6 +61,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     app.use(createApp(dependencies)),
     options.port,
   );
+  const stopMailWorker = startMailWorker(dependencies);
   return {
     baseUrl,
     dependencies,
@@ -68,6 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     pool,
     stopServer: async () => {
       closeListener();
+      await stopMailWorker();
       await Promise.all([inbox.stopServer(), pool.end()]);
     },
   };

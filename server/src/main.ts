@@ -12,6 +12,8 @@ import { OperatorError } from './errors';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { createPostgresRateLimiters } from './rateLimiters';
+import { startMailWorker } from './services/mailQueue';
+import { installStarterGuide } from './services/starterGuide';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -36,7 +38,9 @@ runCommand(async () => {
   if (!(await dependencies.database.trails.findCurrentVersion())) {
     throw new OperatorError('No trail is published. Run: npm run trail:import -- FILE');
   }
+  await installStarterGuide(dependencies);
 
+  const stopMailWorker = startMailWorker(dependencies);
   const server = createServer(createApp(dependencies)).listen(environment.PORT, environment.HOST);
   await once(server, 'listening');
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
@@ -46,5 +50,6 @@ runCommand(async () => {
   logger.info('shutting down');
   setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   await promisify(server.close.bind(server))();
+  await stopMailWorker();
   await pool.end();
 });

@@ -5,6 +5,7 @@ import { createDevConfig, createMemoryRateLimiters } from '@goodspoke/dev/server
 import { listenOnLoopback } from '@goodspoke/dev/server/listenOnLoopback';
 import { createApp } from '@goodspoke/server/src/app';
 import { createLogger } from '@goodspoke/server/src/logger';
+import { startMailWorker } from '@goodspoke/server/src/services/mailQueue';
 import express from 'express';
 import { TEST_START_TIME_MS } from '../support/testTime';
 import { createMemoryDatabase } from './memoryDatabase';
@@ -52,5 +53,16 @@ export async function createFakeApi() {
   const { baseUrl, closeListener } = await listenOnLoopback(
     express().use(createSwitchMiddleware(switches), createApp(dependencies)),
   );
-  return { baseUrl, dependencies, clock, inbox, switches, stopServer: closeListener };
+  const stopMailWorker = startMailWorker(dependencies);
+  return {
+    baseUrl,
+    dependencies,
+    clock,
+    inbox,
+    switches,
+    stopServer: () => {
+      closeListener();
+      return stopMailWorker();
+    },
+  };
 }

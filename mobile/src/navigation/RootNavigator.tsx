@@ -12,8 +12,14 @@ import { LiveRideScreen } from '../screens/rides/LiveRideScreen';
 import { RideSummaryScreen } from '../screens/rides/RideSummaryScreen';
 import type { RootState } from '../store/rootReducer';
 import { useTheme } from '../styles/useTheme';
+import { ADMIN_SCREENS } from './adminScreens';
+import { GUIDE_SCREENS } from './guideScreens';
+import { MODERATION_SCREENS } from './moderationScreens';
+import { PRIZE_SCREENS } from './prizeScreens';
 import { RootStack } from './RootStack';
+import { SETTINGS_SCREENS } from './settingsScreens';
 import { TabNavigator } from './TabNavigator';
+import { TEAM_SCREENS } from './teamScreens';
 
 /** The state decides which screens exist, so an unanswered summary returns after a relaunch. */
 const SCREENS_BY_FLOW = {
@@ -36,6 +42,12 @@ const SCREENS_BY_FLOW = {
       />
       <RootStack.Screen name="History" component={HistoryScreen} />
       <RootStack.Screen name="JourneyDetail" component={JourneyDetailScreen} />
+      {TEAM_SCREENS}
+      {SETTINGS_SCREENS}
+      {PRIZE_SCREENS}
+      {ADMIN_SCREENS}
+      {MODERATION_SCREENS}
+      {GUIDE_SCREENS}
     </>
   ),
 };

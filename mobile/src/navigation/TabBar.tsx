@@ -10,6 +10,9 @@ import { createThemedStyles } from '../styles/useTheme';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Dashboard: 'view-dashboard-outline',
+  Stats: 'chart-bar',
+  Leaderboards: 'podium',
+  Guide: 'book-open-page-variant-outline',
   More: 'dots-horizontal',
 };
 

@@ -1,8 +1,10 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { baseApi, SERVER_TAGS } from './endpoints/baseApi';
+import { addGuideListeners } from './listeners/guide';
 import { addPersistenceListeners } from './listeners/persistence';
 import { addSynchronizationListeners } from './listeners/synchronization';
+import { addTargetNotificationListeners } from './listeners/targetNotification';
 import { type AppDispatch, rootReducer, type RootState } from './rootReducer';
 import { type AppServices, createAppServices } from './services';
 import { launchApp } from './sessionThunks';
@@ -27,6 +29,8 @@ function createStore(services: AppServices): AppStore {
   >({ extra: services });
   addPersistenceListeners(startListening);
   addSynchronizationListeners(startListening);
+  addTargetNotificationListeners(startListening);
+  addGuideListeners(startListening);
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -1,5 +1,6 @@
 import { ApiClient } from '../api/ApiClient';
 import { TokenStore } from '../api/TokenStore';
+import { GuideRepository } from '../offline/GuideRepository';
 import { JourneyRepository } from '../offline/JourneyRepository';
 import { JsonStorage } from '../offline/JsonStorage';
 import { RecordingRepository } from '../offline/RecordingRepository';
@@ -17,6 +18,7 @@ export interface AppServices {
   storage: JsonStorage;
   journeys: JourneyRepository;
   recordings: RecordingRepository;
+  guide: GuideRepository;
   trailCache: TrailCache;
   uploadQueue: UploadQueue;
   recorder: RideRecorder;
@@ -49,6 +51,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     storage,
     journeys,
     recordings,
+    guide: new GuideRepository(database),
     trailCache,
     uploadQueue,
     recorder,

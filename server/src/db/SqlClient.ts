@@ -1,4 +1,4 @@
-import { DatabaseError, type Pool, type PoolClient, type QueryResult } from 'pg';
+import { DatabaseError, type Pool, type ClientBase, type QueryResult } from 'pg';
 import { createDatabaseUnavailableError } from '../errors';
 
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
@@ -23,7 +23,7 @@ export function buildSelectList(tableName: string, fieldNames: readonly string[]
 
 /** Runs parameterised SQL on the pool or in a transaction. Connection failures become 503 errors. */
 export class SqlClient {
-  constructor(private readonly connection: Pool | PoolClient) {}
+  constructor(private readonly connection: Pool | ClientBase) {}
 
   async queryRows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
     return (await this.runQuery(text, values)).rows as Row[];

@@ -37,6 +37,14 @@ export class UserRepository {
     );
   }
 
+  /** Takes the lock that a foreign key to the user needs. Returns false if the user does not exist. */
+  async lockAgainstDeletion(userId: string): Promise<boolean> {
+    return (
+      (await this.sql.executeStatement('SELECT FROM users WHERE id = $1 FOR KEY SHARE', [userId])) >
+      0
+    );
+  }
+
   /** Does nothing if `user.authSubject` already has an account. */
   async insertIfAbsent(user: User): Promise<void> {
     await this.sql.insertRecord(

@@ -11,11 +11,12 @@ const QUERY_TIMEOUT_MS = 10_000;
 // pg reads the default user from $USER, which containers often lack; libpq asks the OS.
 pg.defaults.user ??= os.userInfo().username;
 
-const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
 
-/** Rows hold numbers for bigint and numeric, and ISO 8601 UTC strings for timestamptz. */
+/** Rows hold numbers for bigint and numeric, and ISO 8601 strings for date and timestamptz. */
 const typeOverrides = new pg.TypeOverrides();
+typeOverrides.setTypeParser(DATE, String);
 typeOverrides.setTypeParser(INT8, Number);
 typeOverrides.setTypeParser(NUMERIC, Number);
 typeOverrides.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());

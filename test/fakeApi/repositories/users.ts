@@ -6,8 +6,6 @@ const CASCADING_TABLES = [
   'userTotals',
   'memberTotals',
 ];
-// Mail jobs have no foreign key.
-const UNCONSTRAINED_TABLES = ['mailJobs'];
 
 export function createUserRepository(tables) {
   function findUser(condition) {
@@ -24,6 +22,7 @@ export function createUserRepository(tables) {
     findById: async (id) => findUser({ id }),
     findByAuthSubject: async (authSubject) => findUser({ authSubject }),
     lockById: async (id) => findUser({ id }) !== null,
+    lockAgainstDeletion: async (id) => findUser({ id }) !== null,
     insertIfAbsent: async (user) => {
       if (!findUser({ authSubject: user.authSubject })) tables.insertRow('users', user);
     },
@@ -32,9 +31,7 @@ export function createUserRepository(tables) {
       tables.deleteRows('users', { id: userId });
       for (const tableName of CASCADING_TABLES) tables.deleteRows(tableName, { userId });
       // Every other foreign key to users is ON DELETE SET NULL.
-      for (const tableName of Object.keys(tables.rowsByTable).filter(
-        (name) => !UNCONSTRAINED_TABLES.includes(name),
-      )) {
+      for (const tableName of Object.keys(tables.rowsByTable)) {
         tables.replaceRows(tableName, (rows) =>
           rows.map((row) =>
             Object.fromEntries(

@@ -1,0 +1,3 @@
+export type PrizeParamList = {
+  Prizes: undefined;
+};

@@ -1,0 +1,3 @@
+export type TeamParamList = {
+  Teams: undefined;
+};

@@ -1,0 +1,3 @@
+import type { StartListening } from '../rootReducer';
+
+export function addGuideListeners(_startListening: StartListening): void {}

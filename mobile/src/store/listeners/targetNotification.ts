@@ -1,0 +1,3 @@
+import type { StartListening } from '../rootReducer';
+
+export function addTargetNotificationListeners(_startListening: StartListening): void {}

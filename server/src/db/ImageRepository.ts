@@ -1,0 +1,5 @@
+import type { SqlClient } from './SqlClient';
+
+export class ImageRepository {
+  constructor(private readonly sql: SqlClient) {}
+}

@@ -1,0 +1,5 @@
+import type { SqlClient } from './SqlClient';
+
+export class LeaderboardRepository {
+  constructor(private readonly sql: SqlClient) {}
+}

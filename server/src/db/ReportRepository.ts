@@ -1,0 +1,5 @@
+import type { SqlClient } from './SqlClient';
+
+export class ReportRepository {
+  constructor(private readonly sql: SqlClient) {}
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../dependencies';
+
+export function installStarterGuide(_dependencies: Dependencies): Promise<void> {
+  return Promise.resolve();
+}

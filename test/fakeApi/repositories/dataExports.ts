@@ -1,0 +1,3 @@
+export function createDataExportRepository(_tables) {
+  return {};
+}

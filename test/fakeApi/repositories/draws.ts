@@ -1,0 +1,3 @@
+export function createDrawRepository(_tables) {
+  return {};
+}

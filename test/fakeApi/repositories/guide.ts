@@ -1,0 +1,3 @@
+export function createGuideRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createImageRepository(_tables) {
+  return {};
+}

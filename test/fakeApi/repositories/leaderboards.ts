@@ -1,0 +1,3 @@
+export function createLeaderboardRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createModerationRepository(_tables) {
+  return {};
+}

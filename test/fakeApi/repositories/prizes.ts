@@ -1,0 +1,3 @@
+export function createPrizeRepository(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createReportRepository(_tables) {
+  return {};
+}
