@@ -4,10 +4,11 @@ CREATE TABLE teams (
   -- The name in the form used for uniqueness, computed by the server.
   name_key text NOT NULL UNIQUE,
   join_code text NOT NULL UNIQUE,
-  captain_id uuid NOT NULL REFERENCES users,
+  -- Always a current member, maintained under the team's lock. A foreign key would lock the
+  -- successor's user row after the team, and deadlock with the deletion of their account.
+  captain_id uuid NOT NULL,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON teams (captain_id);
 
 -- Half-open intervals [joined_at, left_at).
 CREATE TABLE memberships (
@@ -19,4 +20,4 @@ CREATE TABLE memberships (
 );
 CREATE UNIQUE INDEX ON memberships (user_id) WHERE left_at IS NULL;
 CREATE INDEX ON memberships (user_id, joined_at);
-CREATE INDEX ON memberships (team_id);
+CREATE INDEX ON memberships (team_id, left_at);

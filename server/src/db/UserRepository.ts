@@ -45,6 +45,11 @@ export class UserRepository {
     );
   }
 
+  /** Takes the lock that `deleteById` needs. Upgrading a weaker lock later would break the lock order. */
+  async lockForDeletion(userId: string): Promise<void> {
+    await this.sql.executeStatement('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+  }
+
   /** Does nothing if `user.authSubject` already has an account. */
   async insertIfAbsent(user: User): Promise<void> {
     await this.sql.insertRecord(

@@ -1,6 +1,11 @@
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
+import { getAuthenticatedUser } from '../middleware/authentication';
+import { deleteAccount } from '../services/accountDeletion';
 
-export function createAccountRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createAccountRouter(dependencies: Dependencies): Router {
+  return Router().delete('/', async (request, response) => {
+    await deleteAccount(dependencies, getAuthenticatedUser(request).id);
+    response.sendStatus(204);
+  });
 }

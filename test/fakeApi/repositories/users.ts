@@ -23,6 +23,7 @@ export function createUserRepository(tables) {
     findByAuthSubject: async (authSubject) => findUser({ authSubject }),
     lockById: async (id) => findUser({ id }) !== null,
     lockAgainstDeletion: async (id) => findUser({ id }) !== null,
+    lockForDeletion: async () => {},
     insertIfAbsent: async (user) => {
       if (!findUser({ authSubject: user.authSubject })) tables.insertRow('users', user);
     },
