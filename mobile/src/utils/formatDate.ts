@@ -6,10 +6,20 @@ export function formatMonthAndYear(month: Month): string {
   return toUkMoment(month).format('MMMM YYYY');
 }
 
+/** "June" */
+export function formatMonthName(month: Month): string {
+  return toUkMoment(month).format('MMMM');
+}
+
+/** "Jun" */
+export function formatShortMonthName(month: Month): string {
+  return toUkMoment(month).format('MMM');
+}
+
 /** "June", with the year unless it is the year of `nowMs`. */
 export function formatMonth(month: Month, nowMs: number): string {
   return month.slice(0, 4) === getMonth(nowMs).slice(0, 4)
-    ? toUkMoment(month).format('MMMM')
+    ? formatMonthName(month)
     : formatMonthAndYear(month);
 }
 
