@@ -4,6 +4,7 @@ import { convertMetersToKm } from '../stats/units';
 
 export const TOP_DRAW_MAX_RANK = 20;
 export const DISTANCE_DRAW_MIN_METERS = 10_000;
+export const DISTANCE_DRAW_MIN_KM = convertMetersToKm(DISTANCE_DRAW_MIN_METERS);
 
 export interface MonthStanding {
   meters: number;

@@ -1,4 +1,9 @@
-import { convertKmToUnit, type DistanceUnit, roundToDecimals } from '@goodspoke/core';
+import {
+  convertKmToUnit,
+  DISTANCE_DRAW_MIN_KM,
+  type DistanceUnit,
+  roundToDecimals,
+} from '@goodspoke/core';
 
 // Constructing Intl.NumberFormat is slow on Hermes, so there is one per decimal count.
 const numberFormats: Intl.NumberFormat[] = [];
@@ -19,6 +24,30 @@ export function formatDistanceValue(km: number, unit: DistanceUnit, decimalCount
 /** "42.6 km", with a non-breaking space. */
 export function formatDistance(km: number, unit: DistanceUnit, decimalCount = 1): string {
   return `${formatDistanceValue(km, unit, decimalCount)}\u00A0${unit}`;
+}
+
+/** Like `formatDistanceValue`, but a `km` below `goalKm` is never rounded up to the goal. */
+export function formatProgressValue(
+  km: number,
+  goalKm: number,
+  unit: DistanceUnit,
+  decimalCount = 1,
+): string {
+  if (km >= goalKm) return formatDistanceValue(km, unit, decimalCount);
+  const roundedGoal = roundToDecimals(convertKmToUnit(goalKm, unit), decimalCount);
+  const maxValue = Math.max(0, roundedGoal - 10 ** -decimalCount);
+  return formatNumber(Math.min(convertKmToUnit(km, unit), maxValue), decimalCount);
+}
+
+/** "9.9 km" for 9.96: a total reads 10 km only when it qualifies for the 10 km draw. */
+export function formatTotalDistance(km: number, unit: DistanceUnit, decimalCount = 1): string {
+  return `${formatProgressValue(km, DISTANCE_DRAW_MIN_KM, unit, decimalCount)}\u00A0${unit}`;
+}
+
+/** At least "0.1 km". Halves round down, so that a total and its remainder add up to the goal. */
+export function formatRemainingDistance(km: number, unit: DistanceUnit): string {
+  const value = Math.max(0.1, -roundToDecimals(-convertKmToUnit(km, unit), 1));
+  return `${formatNumber(value, 1)}\u00A0${unit}`;
 }
 
 /** "£500" or "£6.84" */

@@ -7,13 +7,15 @@ import { Row } from './Layout';
 
 export interface BadgeProps {
   label: string;
+  /** Replaces `label` for screen readers when the icon carries part of the meaning. */
+  accessibilityLabel?: string;
   icon: IconName;
   /** `accent` is the achieved state, and `textMuted` the inactive one. */
   color: ColorName;
   testID?: string;
 }
 
-export function Badge({ label, icon, color, testID }: BadgeProps): ReactNode {
+export function Badge({ label, accessibilityLabel, icon, color, testID }: BadgeProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const isInactive = color === 'textMuted';
@@ -30,6 +32,7 @@ export function Badge({ label, icon, color, testID }: BadgeProps): ReactNode {
       <AppText
         variant={isInactive ? 'caption' : 'captionStrong'}
         color={color}
+        aria-label={accessibilityLabel}
         style={styles.label}
         testID={testID}
       >
