@@ -1,5 +1,6 @@
 import type { Month } from '@goodspoke/core';
 import { buildSelectList, type SqlClient } from './SqlClient';
+import { ALL_TIME_PERIOD } from './TotalRepository';
 
 export interface ChallengeRecord {
   month: Month;
@@ -27,6 +28,18 @@ export class ChallengeRepository {
     return this.sql.queryFirstRow(
       `SELECT ${CHALLENGE_COLUMNS} FROM month_challenges WHERE month = $1`,
       [month],
+    );
+  }
+
+  listChallenges(): Promise<ChallengeRecord[]> {
+    return this.sql.queryRows(`SELECT ${CHALLENGE_COLUMNS} FROM month_challenges`);
+  }
+
+  /** Returns every month that has distance, with or without a challenge. */
+  listCommunityTotals(): Promise<{ month: Month; meters: number }[]> {
+    return this.sql.queryRows(
+      'SELECT period AS month, meters FROM community_totals WHERE period <> $1 AND meters > 0',
+      [ALL_TIME_PERIOD],
     );
   }
 

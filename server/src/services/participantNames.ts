@@ -1,0 +1,8 @@
+/** Returns the name to show for a user reference that outlives the account. */
+export function getParticipantName(
+  role: 'rider' | 'organiser',
+  userId: string | null,
+  displayName: string | null,
+): string {
+  return userId === null ? `Former ${role}` : (displayName ?? `Unnamed ${role}`);
+}
