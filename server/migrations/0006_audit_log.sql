@@ -7,3 +7,6 @@ CREATE TABLE audit_log (
   details jsonb NOT NULL,
   created_at timestamptz NOT NULL
 );
+-- Deleting an account clears both foreign keys.
+CREATE INDEX ON audit_log (actor_id);
+CREATE INDEX ON audit_log (subject_user_id) WHERE subject_user_id IS NOT NULL;

@@ -89,6 +89,13 @@ export class JourneyRepository {
     );
   }
 
+  async markRejected(journeyId: string, rejectReason: string): Promise<void> {
+    await this.sql.executeStatement(
+      "UPDATE journeys SET status = 'rejected', reject_reason = $2 WHERE id = $1",
+      [journeyId, rejectReason],
+    );
+  }
+
   async deleteById(journeyId: string): Promise<void> {
     await this.sql.executeStatement('DELETE FROM journeys WHERE id = $1', [journeyId]);
   }

@@ -19,6 +19,8 @@ export function createJourneyRepository(tables) {
       tables.insertRow('journeys', record);
       return true;
     },
+    markRejected: async (id, rejectReason) =>
+      void tables.updateRows('journeys', { id }, { status: 'rejected', rejectReason }),
     deleteById: async (id) => tables.deleteRows('journeys', { id }),
     insertTombstone: async (userId, journeyId) =>
       tables.upsertRow('tombstones', { userId, journeyId }, {}),

@@ -1,0 +1,3 @@
+import { runRoleCommand } from './runRoleCommand';
+
+runRoleCommand('admin', 'npm run admin:grant -- EMAIL');

@@ -1,0 +1,3 @@
+import { runRoleCommand } from './runRoleCommand';
+
+runRoleCommand('rider', 'npm run admin:revoke -- EMAIL');
