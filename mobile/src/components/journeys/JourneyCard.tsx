@@ -1,3 +1,4 @@
+import type { Journey } from '@goodspoke/core';
 import { type ReactNode, useMemo } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { listJourneyPolylines, type LocalJourney } from '../../offline/localJourney';
@@ -11,15 +12,25 @@ import { JourneyStatus } from './JourneyStatus';
 import { PathOutline } from './PathOutline';
 
 interface JourneyCardProps {
-  journey: LocalJourney;
+  journey: Journey | LocalJourney;
   nowMs: number;
+  footer?: ReactNode;
   onPress: () => void;
   testID?: string;
 }
 
-export function JourneyCard({ journey, nowMs, onPress, testID }: JourneyCardProps): ReactNode {
+export function JourneyCard({
+  journey,
+  nowMs,
+  footer,
+  onPress,
+  testID,
+}: JourneyCardProps): ReactNode {
   const unit = useDistanceUnit();
-  const polylines = useMemo(() => listJourneyPolylines(journey), [journey]);
+  const polylines = useMemo(
+    () => ('localDetail' in journey ? listJourneyPolylines(journey) : [journey.polyline]),
+    [journey],
+  );
   const startedAtMs = Date.parse(journey.startedAt);
   const isRejected = journey.status === 'rejected';
   return (
@@ -41,6 +52,7 @@ export function JourneyCard({ journey, nowMs, onPress, testID }: JourneyCardProp
           {formatDistance(journey.trailKm, unit)}
         </AppText>
       </Row>
+      {footer}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { Journey } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import type { LocalJourney } from '../../offline/localJourney';
 import { AppText } from '../common/AppText';
@@ -5,7 +6,11 @@ import type { BadgeProps } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 
-function describeStatus({ status, rejectReason, isLateUpload }: LocalJourney): BadgeProps {
+function describeStatus({
+  status,
+  rejectReason,
+  isLateUpload,
+}: Journey | LocalJourney): BadgeProps {
   if (status === 'pending_upload')
     return { label: 'Waiting to upload', icon: 'cloud-upload-outline', color: 'warning' };
   if (status === 'rejected')
@@ -19,7 +24,7 @@ function describeStatus({ status, rejectReason, isLateUpload }: LocalJourney): B
   return { label: 'Synced', icon: 'check-circle-outline', color: 'success' };
 }
 
-export function JourneyStatus({ journey }: { journey: LocalJourney }): ReactNode {
+export function JourneyStatus({ journey }: { journey: Journey | LocalJourney }): ReactNode {
   const { label, icon, color } = describeStatus(journey);
   return (
     <Row gap="xs">

@@ -1,4 +1,10 @@
-import { convertMetersToKm, getMonth, MIN_CREDIT_METERS, REJECT_REASONS } from '@goodspoke/core';
+import {
+  convertMetersToKm,
+  getMonth,
+  type Journey,
+  MIN_CREDIT_METERS,
+  REJECT_REASONS,
+} from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { useServices } from '../../hooks/useServices';
@@ -8,7 +14,7 @@ import { formatDistance } from '../../utils/formatNumber';
 import { Banner } from '../common/Banner';
 
 /** Explains why a journey does not count, or not yet. Renders nothing for one that counts in full. */
-export function JourneyStatusBanner({ journey }: { journey: LocalJourney }): ReactNode {
+export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourney }): ReactNode {
   const { uploadQueue } = useServices();
   const unit = useDistanceUnit();
   if (journey.status === 'pending_upload') {
@@ -20,11 +26,13 @@ export function JourneyStatusBanner({ journey }: { journey: LocalJourney }): Rea
       />
     );
   }
-  if (journey.rejectReason === REJECT_REASONS.notOnTrail) {
+  const minCreditKm = convertMetersToKm(MIN_CREDIT_METERS);
+  // An admin can give the same reason for a longer journey.
+  if (journey.rejectReason === REJECT_REASONS.notOnTrail && journey.trailKm < minCreditKm) {
     return (
       <Banner
         tone="danger"
-        message={`${journey.rejectReason}. A ride needs at least ${formatDistance(convertMetersToKm(MIN_CREDIT_METERS), unit)} of cycling on the trail to count.`}
+        message={`${journey.rejectReason}. A ride needs at least ${formatDistance(minCreditKm, unit)} of cycling on the trail to count.`}
       />
     );
   }
