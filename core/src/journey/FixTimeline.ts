@@ -12,8 +12,11 @@ export class FixTimeline {
   private previous: TimePair | null = null;
   private previousPointTimeMs: number | null = null;
 
-  /** Returns the point's time, or null if the fix is a stale cached one. */
-  convertFixTime(fixTimeMs: number, deviceTimeMs: number): number | null {
+  /**
+   * Returns the point's time, or null if the fix is a stale cached one. A watch can run for days, so
+   * between journeys `canRealign` lets the timeline follow a device clock that has been changed.
+   */
+  convertFixTime(fixTimeMs: number, deviceTimeMs: number, canRealign = false): number | null {
     const { previous, previousPointTimeMs } = this;
     this.previous = { fixTimeMs, deviceTimeMs };
     // The first fix may be cached, so the second one anchors the timeline.
@@ -32,6 +35,10 @@ export class FixTimeline {
       const isPlausible = fixIntervalMs >= -MAX_FIX_TIME_ERROR_MS && fixIntervalMs <= maxIntervalMs;
       pointTimeMs = previousPointTimeMs + (isPlausible ? fixIntervalMs : deviceIntervalMs);
     }
+    // Fixes that arrive late, in a batch, say nothing about the device clock.
+    const isLive = Math.abs(deviceIntervalMs - fixIntervalMs) < fixIntervalMs / 2;
+    if (canRealign && isLive && Math.abs(deviceTimeMs - pointTimeMs) > MAX_FIX_TIME_ERROR_MS)
+      pointTimeMs = deviceTimeMs;
     this.previousPointTimeMs = pointTimeMs;
     return Math.round(pointTimeMs);
   }
