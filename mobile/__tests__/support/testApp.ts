@@ -1,3 +1,4 @@
+import { FakeProcess } from '@goodspoke/dev/fakes/FakeProcess';
 import { FakeStorage } from '@goodspoke/dev/fakes/FakeStorage';
 import { createFakeDevice } from '@goodspoke/dev/fakes/fakeDevice';
 import { SqlJsDatabase } from '@goodspoke/dev/fakes/SqlJsDatabase';
@@ -20,15 +21,27 @@ export async function launchTestApp(api, deviceOptions = {}) {
     linkOpener: { openUrl: jest.fn() },
     ...deviceOptions,
   });
-  const runtime = createAppRuntime(device);
-  await runtime.launch;
+  return launchProcess(api, device, new RideSimulator(device));
+}
+
+async function launchProcess(api, device, simulator, { isHeadless = false } = {}) {
+  const appProcess = new FakeProcess(device);
+  const runtime = createAppRuntime(appProcess.platform);
   const { store, services } = runtime;
-  const simulator = new RideSimulator(device);
+  if (!isHeadless) await services.tracking.enterForeground();
+  await runtime.launch;
 
   return {
     ...runtime,
     device,
     simulator,
+    appProcess,
+    /** Kills this process, and returns the app launched again on the same device after `delayMs`. */
+    relaunchApp: ({ delayMs = 0, ...launchOptions } = {}) => {
+      appProcess.killProcess();
+      device.clock.advanceTime(delayMs);
+      return launchProcess(api, device, simulator, launchOptions);
+    },
     signIn: async ({ authSubject: email }) => {
       await store.dispatch(
         startSession(

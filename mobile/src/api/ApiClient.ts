@@ -27,10 +27,13 @@ export class ApiClient {
     private readonly tokenStore: TokenStore,
   ) {}
 
-  /** Sends `request` as `userId`, never as another user. A 401 triggers one refresh and one retry. */
+  /**
+   * Sends `request` as `userId`, never as another user. A 401 triggers one refresh and one retry;
+   * a 401 for either of those expires the session.
+   */
   async requestJson<Result = void>(userId: string, request: ApiRequest<Result>): Promise<Result> {
     const tokens = await this.getTokens(userId);
-    if (tokens.expiresAtMs - EXPIRY_MARGIN_MS > this.http.clock.getTimeMs()) {
+    if (this.isUnexpired(tokens)) {
       try {
         return await this.sendWithToken(tokens, request);
       } catch (error) {
@@ -39,7 +42,16 @@ export class ApiClient {
     }
     // Another request may have completed a refresh in the meantime.
     if ((await this.getTokens(userId)) === tokens) await this.joinRefresh(tokens);
-    return this.sendWithToken(await this.getTokens(userId), request);
+    const refreshedTokens = await this.getTokens(userId);
+    try {
+      return await this.sendWithToken(refreshedTokens, request);
+    } catch (error) {
+      // A token that expired while the process was suspended has not been refused.
+      const isRefused = isUnauthorized(error) && this.isUnexpired(refreshedTokens);
+      if (isRefused && (await this.tokenStore.replaceTokens(refreshedTokens, null)))
+        this.sessionExpiries.emit(userId);
+      throw error;
+    }
   }
 
   requestCode(email: string): Promise<void> {
@@ -76,6 +88,10 @@ export class ApiClient {
     throw createSignedOutError();
   }
 
+  private isUnexpired({ expiresAtMs }: StoredTokens): boolean {
+    return expiresAtMs - EXPIRY_MARGIN_MS > this.http.clock.getTimeMs();
+  }
+
   private sendWithToken<Result>(
     { accessToken }: StoredTokens,
     request: ApiRequest<Result>,
@@ -96,6 +112,7 @@ export class ApiClient {
 
   /** Only the API's own 401 deletes the tokens; after any other failure they remain usable. */
   private async refreshTokens(tokens: StoredTokens): Promise<void> {
+    const requestedAtMs = this.http.clock.getTimeMs();
     const tokenPair = await sendRequest(this.http, {
       method: 'POST',
       path: '/auth/refresh',
@@ -105,6 +122,6 @@ export class ApiClient {
       if (isUnauthorized(error)) return null;
       throw error;
     });
-    await this.tokenStore.replaceTokens(tokens, tokenPair);
+    await this.tokenStore.replaceTokens(tokens, tokenPair, requestedAtMs);
   }
 }

@@ -37,23 +37,36 @@ export class TokenStore {
     return this.mutex.runExclusive(() => this.persistTokens(null));
   }
 
-  /** Compare-and-swap: does nothing and returns false if a sign-in or sign-out replaced `expected`. */
-  replaceTokens(expected: StoredTokens, tokenPair: TokenPair | null): Promise<boolean> {
+  /**
+   * Compare-and-swap: does nothing and returns false if a sign-in or sign-out replaced `expected`.
+   * The lifetime runs from `requestedAtMs`, because a suspended process reads the response late.
+   */
+  replaceTokens(
+    expected: StoredTokens,
+    tokenPair: TokenPair | null,
+    requestedAtMs?: number,
+  ): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       if (this.cachedTokens !== expected) return false;
-      await this.persistTokens(tokenPair && this.buildTokens(expected.userId, tokenPair));
+      await this.persistTokens(
+        tokenPair && this.buildTokens(expected.userId, tokenPair, requestedAtMs),
+      );
       return true;
     });
   }
 
-  private buildTokens(userId: string, { accessToken, refreshToken }: TokenPair): StoredTokens {
+  private buildTokens(
+    userId: string,
+    { accessToken, refreshToken }: TokenPair,
+    requestedAtMs: number = this.clock.getTimeMs(),
+  ): StoredTokens {
     // Use the lifetime, not `exp` itself, because the device clock may differ from the server's.
     const { iat = 0, exp = 0 } = jwtDecode(accessToken);
     return {
       userId,
       accessToken,
       refreshToken,
-      expiresAtMs: this.clock.getTimeMs() + (exp - iat) * SECOND_MS,
+      expiresAtMs: requestedAtMs + (exp - iat) * SECOND_MS,
     };
   }
 

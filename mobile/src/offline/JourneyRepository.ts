@@ -90,8 +90,14 @@ export class JourneyRepository {
     ]);
   }
 
+  /** Stores the answer to an upload. Never restores a journey that was removed while the request ran. */
   storeServerJourney(journey: Journey): Promise<void> {
-    return this.applyChanges([buildServerUpsert(journey)]);
+    return this.applyChanges([
+      [
+        'UPDATE journeys SET status = ?, is_on_server = 1, journey_json = ? WHERE id = ?',
+        [journey.status, JSON.stringify(journey), journey.id],
+      ],
+    ]);
   }
 
   /** Stores a page, and removes server journeys in the page's range that it no longer lists. */

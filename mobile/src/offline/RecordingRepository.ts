@@ -38,13 +38,14 @@ export class RecordingRepository {
     ]);
   }
 
-  async findByUser(userId: string): Promise<Recording | null> {
-    const [row] = await this.database.queryRows<Recording>(
+  /** Returns the user's recordings, oldest first. */
+  async listByUser(userId: string): Promise<Recording[]> {
+    const rows = await this.database.queryRows<Recording>(
       `SELECT id, user_id AS userId, source, started_at_ms AS startedAtMs, is_stopped AS isStopped
-       FROM recordings WHERE user_id = ? ORDER BY started_at_ms LIMIT 1`,
+       FROM recordings WHERE user_id = ? ORDER BY started_at_ms`,
       [userId],
     );
-    return row ? { ...row, isStopped: Boolean(row.isStopped) } : null;
+    return rows.map((row) => ({ ...row, isStopped: Boolean(row.isStopped) }));
   }
 
   listPoints(recordingId: string): Promise<TrackPoint[]> {

@@ -2,14 +2,16 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { PlatformServices } from '../platform/PlatformServices';
 import { baseApi, SERVER_TAGS } from './endpoints/baseApi';
 import { addGuideListeners } from './listeners/guide';
+import { addNotificationPermissionListener } from './listeners/notificationPermission';
 import { addPersistenceListeners } from './listeners/persistence';
 import { addSynchronizationListeners } from './listeners/synchronization';
 import { addTargetNotificationListeners } from './listeners/targetNotification';
+import { announceAutomaticJourneys } from './notificationThunks';
 import { type AppDispatch, rootReducer, type RootState } from './rootReducer';
 import { type AppServices, createAppServices } from './services';
 import { launchApp } from './sessionThunks';
 import { synchronizationStarted, trailChanged } from './slices/appSlice';
-import { sessionExpired } from './slices/sessionSlice';
+import { sessionExpired, userUpdateQueued } from './slices/sessionSlice';
 import { rideChanged, trackingStatusChanged } from './slices/trackingSlice';
 
 type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -30,6 +32,7 @@ function createStore(services: AppServices): AppStore {
   addPersistenceListeners(startListening);
   addSynchronizationListeners(startListening);
   addTargetNotificationListeners(startListening);
+  addNotificationPermissionListener(startListening);
   addGuideListeners(startListening);
   return configureStore({
     reducer: rootReducer,
@@ -49,6 +52,15 @@ function forwardEvents(store: AppStore, services: AppServices): void {
   const { dispatch } = store;
   services.recorder.changes.subscribe((ride) => dispatch(rideChanged(ride)));
   services.tracking.changes.subscribe((status) => dispatch(trackingStatusChanged(status)));
+  services.tracking.modeChanges.subscribe((trackingMode) =>
+    dispatch(userUpdateQueued({ trackingMode })),
+  );
+  services.saveQueue.completions.subscribe((journeys) => {
+    services.uploadQueue
+      .processQueue()
+      .then(() => dispatch(announceAutomaticJourneys(journeys)))
+      .catch((error: unknown) => console.error('announceAutomaticJourneys failed', error));
+  });
   services.trailCache.changes.subscribe((trail) => dispatch(trailChanged(trail)));
   services.apiClient.sessionExpiries.subscribe((userId) => dispatch(sessionExpired(userId)));
   services.journeys.changes.subscribe(() =>
@@ -69,7 +81,10 @@ function forwardEvents(store: AppStore, services: AppServices): void {
     if (isConnected && !wasConnected) startSynchronization();
     wasConnected = isConnected;
   });
-  services.platform.lifecycle.subscribeToResume(startSynchronization);
+  services.platform.lifecycle.subscribeToResume(() => {
+    void services.tracking.enterForeground();
+    startSynchronization();
+  });
 }
 
 /** Builds and starts everything below the user interface. */

@@ -1,3 +1,4 @@
+import type { TrailIndex } from '@goodspoke/core';
 import { ApiClient } from '../api/ApiClient';
 import { TokenStore } from '../api/TokenStore';
 import { GuideRepository } from '../offline/GuideRepository';
@@ -9,6 +10,7 @@ import type { PlatformServices } from '../platform/PlatformServices';
 import { TrailCache } from '../sync/TrailCache';
 import { UploadQueue } from '../sync/UploadQueue';
 import { RideRecorder } from '../tracking/RideRecorder';
+import { SaveQueue } from '../tracking/SaveQueue';
 import { TrackingController } from '../tracking/TrackingController';
 
 /** The app's long-lived objects. None depends on React or Redux. */
@@ -21,6 +23,7 @@ export interface AppServices {
   guide: GuideRepository;
   trailCache: TrailCache;
   uploadQueue: UploadQueue;
+  saveQueue: SaveQueue;
   recorder: RideRecorder;
   tracking: TrackingController;
 }
@@ -33,16 +36,15 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const recordings = new RecordingRepository(database);
   const trailCache = new TrailCache(apiClient, new TrailRepository(database));
   const uploadQueue = new UploadQueue(apiClient, journeys, clock);
-  const recorder = new RideRecorder({
-    recordings,
-    journeys,
-    clock,
-    getTrailIndex: () => trailCache.getTrailIndex(),
-  });
+  const saveQueue = new SaveQueue(clock);
+  const getTrailIndex = (): TrailIndex => trailCache.getTrailIndex();
+  const recorder = new RideRecorder({ recordings, journeys, saveQueue, clock, getTrailIndex });
   const tracking = new TrackingController({
     platform,
     storage,
     recorder,
+    saveQueue,
+    getTrailIndex,
     uploadPendingJourneys: () => uploadQueue.processQueue(),
   });
   return {
@@ -54,6 +56,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     guide: new GuideRepository(database),
     trailCache,
     uploadQueue,
+    saveQueue,
     recorder,
     tracking,
   };

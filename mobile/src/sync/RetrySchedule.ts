@@ -1,8 +1,10 @@
-import { MINUTE_MS, SECOND_MS } from '@goodspoke/core';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@goodspoke/core';
 import type { DeviceClock, Unsubscribe } from '../platform/PlatformServices';
 
 const INITIAL_BACKOFF_MS = 5 * SECOND_MS;
 export const MAX_BACKOFF_MS = 15 * MINUTE_MS;
+/** The API's longest upload rate-limit window. A larger value would stall the queue or overflow the timer. */
+const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 interface Retry {
   failureCount: number;
@@ -26,6 +28,7 @@ export class RetrySchedule {
 
   recordFailure(taskKey: string, retryAfterMs = 0): void {
     const failureCount = (this.retries.get(taskKey)?.failureCount ?? 0) + 1;
+    this.removeTask(taskKey);
     const backoffMs = Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1));
     const retry: Retry = {
       failureCount,
@@ -36,7 +39,7 @@ export class RetrySchedule {
           retry.isDue = true;
           this.onRetryDue();
         },
-        Math.max(retryAfterMs, (backoffMs * (1 + Math.random())) / 2),
+        Math.max(Math.min(retryAfterMs, MAX_RETRY_AFTER_MS), (backoffMs * (1 + Math.random())) / 2),
       ),
     };
     this.retries.set(taskKey, retry);

@@ -60,6 +60,10 @@ export class UploadQueue {
     this.retrySchedule.removeAllTasks();
   }
 
+  isActiveUser(userId: string): boolean {
+    return this.userId === userId;
+  }
+
   /** For launch, resume, reconnection and the rider's own retry. */
   retryNow(): Promise<void> {
     return this.mutex.runExclusive(() => {
@@ -94,7 +98,7 @@ export class UploadQueue {
     taskKey: string,
     runTask: () => Promise<void>,
   ): Promise<void> {
-    if (this.userId !== userId || !this.retrySchedule.isDue(taskKey)) return;
+    if (!this.isActiveUser(userId) || !this.retrySchedule.isDue(taskKey)) return;
     try {
       await runTask();
       this.completedTaskCount++;

@@ -31,6 +31,8 @@ export async function downloadHistoryPage(
     query: { cursor: position?.cursor },
     schema: journeyPageSchema,
   });
+  // The account and its local data may have been deleted while the request ran.
+  if (!uploadQueue.isActiveUser(userId)) return null;
   if (!isPageStale())
     await services.journeys.storeServerPage(
       userId,

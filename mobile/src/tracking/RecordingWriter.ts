@@ -3,7 +3,7 @@ import type { Recording, RecordingRepository } from '../offline/RecordingReposit
 import type { DeviceClock, Unsubscribe } from '../platform/PlatformServices';
 import { Mutex } from '../utils/Mutex';
 
-const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
+export const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** Writes one recording's points to SQLite as they arrive. Failed writes are buffered and retried. */
 export class RecordingWriter {
@@ -21,6 +21,12 @@ export class RecordingWriter {
     private readonly onWriteErrorChange: () => void,
   ) {}
 
+  /** Writes the row of a new recording, so that it survives a kill before its first point. */
+  insertRecording(): void {
+    this.isDirty = true;
+    void this.flushBuffer();
+  }
+
   appendPoint(point: TrackPoint): void {
     this.bufferedPoints.push(point);
     this.isDirty = true;
@@ -36,6 +42,7 @@ export class RecordingWriter {
   /** Runs `removeRecording` after any write in progress. If it succeeds, nothing more is written. */
   closeWith(removeRecording: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      if (this.isClosed) return;
       await removeRecording();
       this.isClosed = true;
       this.cancelRetry?.();

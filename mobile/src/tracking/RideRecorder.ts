@@ -12,6 +12,7 @@ import type { Recording, RecordingRepository } from '../offline/RecordingReposit
 import type { DeviceClock } from '../platform/PlatformServices';
 import { Emitter } from '../utils/Emitter';
 import { RecordingWriter } from './RecordingWriter';
+import type { SaveQueue } from './SaveQueue';
 
 export interface LiveRide {
   phase: 'recording';
@@ -38,6 +39,7 @@ export type RideState = { phase: 'idle' } | LiveRide | StoppedRide;
 interface RecorderServices {
   recordings: RecordingRepository;
   journeys: JourneyRepository;
+  saveQueue: SaveQueue;
   clock: DeviceClock;
   getTrailIndex(): TrailIndex;
 }
@@ -47,6 +49,12 @@ interface ActiveRide {
   scorer: RideScorer;
   previousFix: TrackPoint | null;
   latestFix: LiveRide['latestFix'];
+}
+
+function buildJourneys({ scorer, writer }: ActiveRide): LocalJourney[] {
+  return scorer
+    .buildJourneys()
+    .map((scored, index) => buildLocalJourney(writer.recording, scored, index));
 }
 
 /** Scores and stores one ride at a time. The caller serialises the asynchronous methods. */
@@ -62,7 +70,7 @@ export class RideRecorder {
     return this.ride && (this.ride.scorer.lastPoint?.t ?? this.ride.writer.recording.startedAtMs);
   }
 
-  async startRide(userId: string, source: JourneySource, startedAtMs: number): Promise<void> {
+  startRide(userId: string, source: JourneySource, startedAtMs: number): void {
     if (this.ride) throw new Error(`startRide called in phase ${this.state.phase}`);
     const recording: Recording = {
       id: createRandomUuid(),
@@ -71,15 +79,29 @@ export class RideRecorder {
       startedAtMs,
       isStopped: false,
     };
-    await this.services.recordings.writeRecording(recording, []);
-    this.openRide(recording, []);
+    this.ride = this.buildRide(recording, []);
+    this.ride.writer.insertRecording();
+    this.publishState();
   }
 
-  /** Rebuilds the user's unfinished ride, if any, by replaying its stored points. */
-  async restoreRide(userId: string): Promise<void> {
-    const recording = await this.services.recordings.findByUser(userId);
-    if (recording)
-      this.openRide(recording, await this.services.recordings.listPoints(recording.id));
+  /**
+   * Reopens the user's newest unfinished ride and returns its stored points. Older ones, whose
+   * save had failed when the process was killed, are saved.
+   */
+  async restoreRides(userId: string): Promise<TrackPoint[]> {
+    const { recordings } = this.services;
+    const storedRides = await Promise.all(
+      (await recordings.listByUser(userId)).map(async (recording) => ({
+        recording,
+        points: await recordings.listPoints(recording.id),
+      })),
+    );
+    for (const { recording, points } of storedRides) {
+      this.finishRide();
+      this.ride = this.buildRide(recording, points);
+    }
+    this.publishState();
+    return storedRides.at(-1)?.points ?? [];
   }
 
   addFix(fix: TrackPoint): void {
@@ -98,25 +120,38 @@ export class RideRecorder {
   }
 
   async stopRide(): Promise<void> {
+    if (this.state.phase !== 'recording') return;
     await this.ride?.writer.markStopped();
     this.publishState();
   }
 
   /** Queues a stopped ride's journeys. If the write fails, this rejects and the ride stays stopped. */
   async saveRide(): Promise<void> {
-    const { state } = this;
-    if (state.phase === 'stopped')
-      await this.closeRide((recordingId) =>
-        this.services.journeys.insertFromRecording(recordingId, state.journeys),
-      );
+    const { ride, state } = this;
+    if (!ride || state.phase !== 'stopped') return;
+    await this.storeJourneys(ride, state.journeys);
+    this.releaseRide(ride);
   }
 
   async discardRide(): Promise<void> {
-    if (this.state.phase === 'stopped')
-      await this.closeRide((recordingId) => this.services.recordings.deleteRecording(recordingId));
+    const { ride, state } = this;
+    if (!ride || state.phase !== 'stopped') return;
+    await ride.writer.closeWith(() =>
+      this.services.recordings.deleteRecording(ride.writer.recording.id),
+    );
+    this.releaseRide(ride);
   }
 
-  private openRide(recording: Recording, storedPoints: TrackPoint[]): void {
+  /** Hands any ride to the save queue without a summary, so that the next can start at once. */
+  finishRide(): void {
+    const { ride } = this;
+    if (!ride) return;
+    const journeys = buildJourneys(ride);
+    this.services.saveQueue.addTask(() => this.storeJourneys(ride, journeys).then(() => journeys));
+    this.releaseRide(ride);
+  }
+
+  private buildRide(recording: Recording, storedPoints: TrackPoint[]): ActiveRide {
     const scorer = new RideScorer(this.services.getTrailIndex(), recording.startedAtMs);
     for (const point of storedPoints) scorer.addFix(point);
     const writer = new RecordingWriter(
@@ -125,14 +160,18 @@ export class RideRecorder {
       this.services.clock,
       () => this.publishState(),
     );
-    this.ride = { writer, scorer, previousFix: null, latestFix: null };
-    this.publishState();
+    return { writer, scorer, previousFix: null, latestFix: null };
   }
 
-  private async closeRide(removeRecording: (recordingId: string) => Promise<void>): Promise<void> {
-    const writer = this.ride?.writer;
-    await writer?.closeWith(() => removeRecording(writer.recording.id));
-    this.ride = null;
+  private storeJourneys({ writer }: ActiveRide, journeys: LocalJourney[]): Promise<void> {
+    return writer.closeWith(() =>
+      this.services.journeys.insertFromRecording(writer.recording.id, journeys),
+    );
+  }
+
+  private releaseRide(ride: ActiveRide): void {
+    // An automatic ride may have replaced `ride` while it was being written.
+    if (this.ride === ride) this.ride = null;
     this.publishState();
   }
 
@@ -140,14 +179,7 @@ export class RideRecorder {
     if (!this.ride) return { phase: 'idle' };
     const { writer, scorer, latestFix } = this.ride;
     const { source, startedAtMs, isStopped } = writer.recording;
-    if (isStopped)
-      return {
-        phase: 'stopped',
-        source,
-        journeys: scorer
-          .buildJourneys()
-          .map((scored, index) => buildLocalJourney(writer.recording, scored, index)),
-      };
+    if (isStopped) return { phase: 'stopped', source, journeys: buildJourneys(this.ride) };
     return {
       phase: 'recording',
       source,

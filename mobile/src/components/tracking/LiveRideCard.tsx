@@ -1,4 +1,4 @@
-import { convertMetersToKm, SECOND_MS } from '@goodspoke/core';
+import { AUTOMATIC_END_TIMEOUT_MS, convertMetersToKm, MINUTE_MS, SECOND_MS } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
@@ -44,8 +44,18 @@ export function LiveRideCard({ ride }: { ride: LiveRide }): ReactNode {
           </Column>
         ))}
       </Row>
+      {ride.source === 'auto' && (
+        <AppText variant="caption" color="textMuted" align="center">
+          Saves itself {AUTOMATIC_END_TIMEOUT_MS / MINUTE_MS} minutes after you finish.
+        </AppText>
+      )}
       <ErrorBanner error={stop.error} />
-      <Button icon="stop" label="Stop" isLoading={stop.isRunning} onPress={stop.runAction} />
+      <Button
+        icon="stop"
+        label={ride.source === 'auto' ? 'Stop and save' : 'Stop'}
+        isLoading={stop.isRunning}
+        onPress={stop.runAction}
+      />
     </Card>
   );
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
-import { AppText } from '../common/AppText';
 import { ErrorBanner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
 import { TrackingModeControl } from './TrackingModeControl';
+import { TrackingStatusRow } from './TrackingStatusRow';
 
 export function TrackingCard(): ReactNode {
   const navigation = useNavigation();
@@ -22,11 +22,12 @@ export function TrackingCard(): ReactNode {
     <Card>
       <Heading>Tracking</Heading>
       <TrackingModeControl />
+      <TrackingStatusRow />
       <ErrorBanner error={start.error} />
       {isRecording && (
         <Button
-          icon="record-circle-outline"
-          label="View ride in progress"
+          icon="map-outline"
+          label="View ride"
           onPress={() => navigation.navigate('LiveRide')}
         />
       )}
@@ -37,11 +38,6 @@ export function TrackingCard(): ReactNode {
           isLoading={start.isRunning}
           onPress={start.runAction}
         />
-      )}
-      {mode === 'off' && (
-        <AppText variant="caption" color="textMuted">
-          Tracking is off, so rides aren’t recorded.
-        </AppText>
       )}
     </Card>
   );

@@ -1,13 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/IconButton';
 import { Column, Row } from '../../components/common/Layout';
 import { TrailMap } from '../../components/map/TrailMap';
 import { GpsStatusBadge } from '../../components/tracking/GpsStatusBadge';
 import { LiveRideCard } from '../../components/tracking/LiveRideCard';
-import { LocationProblemBanner } from '../../components/tracking/LocationProblemBanner';
+import { TrackingBanners } from '../../components/tracking/TrackingBanners';
 import { useAppSelector } from '../../hooks/useStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles, useTheme } from '../../styles/useTheme';
@@ -19,6 +18,10 @@ export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNo
   const safeArea = useSafeAreaInsets();
   const [panelHeight, setPanelHeight] = useState(0);
   const ride = useAppSelector((state) => state.tracking.ride);
+  // An automatic ride ends without a summary.
+  useEffect(() => {
+    if (ride.phase === 'idle') navigation.popTo('Tabs');
+  }, [navigation, ride.phase]);
   if (ride.phase !== 'recording') return null;
 
   const paddingTop = safeArea.top + SPACING.md;
@@ -46,13 +49,7 @@ export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNo
         </Row>
       </Row>
       <Column gap="sm" onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
-        <LocationProblemBanner />
-        {ride.hasWriteError && (
-          <Banner
-            tone="danger"
-            message="We can’t save this ride to your phone just now. Keep Goodspoke running and free up some storage; we’ll keep trying."
-          />
-        )}
+        <TrackingBanners />
         <LiveRideCard ride={ride} />
       </Column>
     </View>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RideState } from '../../tracking/RideRecorder';
-import { INITIAL_TRACKING_STATUS, type TrackingStatus } from '../../tracking/TrackingController';
+import { INITIAL_TRACKING_STATUS, type TrackingStatus } from '../../tracking/trackingStatus';
 
 /** A read-only mirror of the tracking controller and the recorder. */
 interface TrackingState {
