@@ -1,15 +1,23 @@
 import { toUkMoment } from '@goodspoke/core';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { ChallengeCard } from '../components/dashboard/ChallengeCard';
+import { ChallengePlaceholder } from '../components/dashboard/ChallengePlaceholder';
+import { DashboardLinks } from '../components/dashboard/DashboardLinks';
 import { LatestRide } from '../components/dashboard/LatestRide';
 import { MonthCard } from '../components/dashboard/MonthCard';
 import { TrackingCard } from '../components/tracking/TrackingCard';
+import { useCurrentMonthData } from '../hooks/useCurrentMonthData';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useNow } from '../hooks/useNow';
 import { useServerData } from '../hooks/useServerData';
+import { useServices } from '../hooks/useServices';
 import { useGetCurrentChallengeQuery } from '../store/endpoints/challengeApi';
+
+/** In a shorter window, at 100% text size, the challenge would push Start ride out of view. */
+const MIN_CHALLENGE_FIRST_HEIGHT = 780;
 
 function getGreeting(nowMs: number): string {
   const hour = toUkMoment(nowMs).hour();
@@ -19,25 +27,30 @@ function getGreeting(nowMs: number): string {
 
 export function DashboardScreen(): ReactNode {
   const { displayName } = useCurrentUser();
+  const { uploadQueue } = useServices();
   const nowMs = useNow();
-  const query = useServerData(useGetCurrentChallengeQuery());
+  const query = useCurrentMonthData(useServerData(useGetCurrentChallengeQuery()));
+  const { height, fontScale } = useWindowDimensions();
+  const isTrackingFirst = height / fontScale < MIN_CHALLENGE_FIRST_HEIGHT;
   return (
     <Screen
       title={displayName ?? ''}
       overline={getGreeting(nowMs)}
-      onRefresh={query.refreshData}
+      onRefresh={() => Promise.all([uploadQueue.retryNow(), query.refreshData()])}
       testID="dashboard-screen"
     >
-      <QueryView query={query}>
+      {isTrackingFirst && <TrackingCard />}
+      <QueryView query={query} placeholder={<ChallengePlaceholder query={query} />}>
         {(challenge) => (
           <>
             <ChallengeCard challenge={challenge} nowMs={nowMs} />
-            <MonthCard entryStatus={challenge.entryStatus} />
+            <MonthCard month={challenge.month} entryStatus={challenge.entryStatus} />
           </>
         )}
       </QueryView>
-      <TrackingCard />
+      {!isTrackingFirst && <TrackingCard />}
       <LatestRide nowMs={nowMs} />
+      <DashboardLinks />
     </Screen>
   );
 }

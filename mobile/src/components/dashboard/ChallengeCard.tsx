@@ -1,4 +1,4 @@
-import { countDaysLeft, type MonthChallenge } from '@goodspoke/core';
+import { countDaysLeft, getMonth, type MonthChallenge } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { formatMonth } from '../../utils/formatDate';
@@ -6,63 +6,71 @@ import {
   formatCount,
   formatDistance,
   formatDistanceValue,
-  formatMoney,
+  formatProgressValue,
 } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
-import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
+import { CharityRow } from './CharityRow';
 
-export function ChallengeCard({
-  challenge,
-  nowMs,
-}: {
+const UNIT_NAMES = { km: 'km', mi: 'miles' };
+
+interface ChallengeCardProps {
   challenge: MonthChallenge;
   nowMs: number;
-}): ReactNode {
+}
+
+export function ChallengeCard({ challenge, nowMs }: ChallengeCardProps): ReactNode {
   const unit = useDistanceUnit();
-  const { month, communityKm, targetKm, donationGbp, charityName } = challenge;
-  const targetText =
-    targetKm === null ? `${unit} ridden together` : `of ${formatDistance(targetKm, unit, 0)}`;
+  const { month, communityKm, targetKm } = challenge;
+  const isReached = challenge.targetReachedAt !== null;
+  const [distanceText, targetText] =
+    targetKm === null
+      ? [formatDistanceValue(communityKm, unit), `${UNIT_NAMES[unit]} ridden together`]
+      : [
+          formatProgressValue(communityKm, targetKm, unit, 0),
+          `of ${formatDistance(targetKm, unit, 0)}`,
+        ];
   return (
-    <Card variant="tinted">
+    <Card variant="tinted" testID="dashboard-challenge-card">
       <Row justify="space-between" canWrap>
         <Heading>{formatMonth(month, nowMs)} challenge</Heading>
-        <AppText variant="caption" color="textMuted">
-          {formatCount(countDaysLeft(nowMs), 'day')} left
-        </AppText>
+        {month === getMonth(nowMs) && (
+          <AppText variant="caption" color="textMuted">
+            {formatCount(countDaysLeft(nowMs), 'day')} left
+          </AppText>
+        )}
       </Row>
       <Row align="baseline" canWrap>
         <AppText variant="hero" testID="dashboard-community-distance-text">
-          {formatDistanceValue(communityKm, unit, 0)}
+          {distanceText}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {targetText}
         </AppText>
       </Row>
       {targetKm !== null && (
-        <ProgressBar
-          fraction={communityKm / targetKm}
-          label={`${formatDistanceValue(communityKm, unit, 0)} ${targetText}`}
-        />
+        <ProgressBar fraction={communityKm / targetKm} label={`${distanceText} ${targetText}`} />
       )}
-      <Row>
-        <Icon name="hand-heart" color="warning" size={28} />
-        <Column isFlexible>
-          <AppText>
-            {donationGbp === null ? (
-              "This month's target is coming soon. Your rides already count."
-            ) : (
-              <>
-                <AppText variant="bodyStrong">{formatMoney(donationGbp)}</AppText> goes to{' '}
-                <AppText variant="bodyStrong">{charityName}</AppText> when we reach the target
-              </>
-            )}
-          </AppText>
-        </Column>
-      </Row>
+      {isReached && (
+        <Row canWrap>
+          <Badge
+            icon="party-popper"
+            color="accent"
+            label="Target reached"
+            testID="dashboard-target-reached-badge"
+          />
+        </Row>
+      )}
+      {isReached && communityKm < (targetKm ?? 0) && (
+        <AppText variant="caption" color="textMuted">
+          Some rides have been removed since, but the donation stands.
+        </AppText>
+      )}
+      <CharityRow challenge={challenge} />
     </Card>
   );
 }

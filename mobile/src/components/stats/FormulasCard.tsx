@@ -1,0 +1,55 @@
+import {
+  CALORIES_PER_KG_PER_KM,
+  CO2_SAVED_KG_PER_KM,
+  convertKmToUnit,
+  DEFAULT_CALORIES_PER_KM,
+  MONEY_SAVED_GBP_PER_KM,
+  UPLOAD_GRACE_DAY_COUNT,
+} from '@goodspoke/core';
+import type { ReactNode } from 'react';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { formatMass, formatMoney, formatNumber } from '../../utils/formatNumber';
+import { Card } from '../common/Card';
+import { Heading } from '../common/Heading';
+import { Column } from '../common/Layout';
+import { ListRow } from '../common/ListRow';
+
+export function FormulasCard(): ReactNode {
+  const { units, weightKg } = useCurrentUser();
+  const kmPerUnit = 1 / convertKmToUnit(1, units);
+  const perUnitText = units === 'km' ? 'per km' : 'per mile';
+  const caloriesPerKm =
+    weightKg === null ? DEFAULT_CALORIES_PER_KM : weightKg * CALORIES_PER_KG_PER_KM;
+  const caloriesText = `${formatNumber(caloriesPerKm * kmPerUnit, 1)} kcal ${perUnitText}`;
+  return (
+    <Column gap="sm">
+      <Heading>How we work it out</Heading>
+      <Card variant="list" testID="stats-formulas-card">
+        <ListRow
+          icon="bike"
+          label="Distance"
+          description={`Only riding on the trail counts. A ride uploaded more than ${UPLOAD_GRACE_DAY_COUNT} days after its month ends counts in All time only.`}
+        />
+        <ListRow
+          icon="leaf"
+          label="CO₂ saved"
+          description={`${formatNumber(CO2_SAVED_KG_PER_KM * kmPerUnit, 2)} kg ${perUnitText}, compared with going by car.`}
+        />
+        <ListRow
+          icon="piggy-bank-outline"
+          label="Money saved"
+          description={`${formatMoney(MONEY_SAVED_GBP_PER_KM * kmPerUnit)} ${perUnitText}, the assumed cost of car fuel and wear.`}
+        />
+        <ListRow
+          icon="fire"
+          label="Calories"
+          description={
+            weightKg === null
+              ? `${caloriesText}. Add your weight in Settings for a closer estimate.`
+              : `${caloriesText}, estimated from your weight of ${formatMass(weightKg)}.`
+          }
+        />
+      </Card>
+    </Column>
+  );
+}
