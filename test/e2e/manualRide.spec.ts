@@ -47,6 +47,9 @@ test('acceptance check 12: delete journey', async ({ phone, rider }) => {
   await phone.callSimulator('resumeApp');
   await phone.recordAndSaveRide(4);
   await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('6.0 km');
+  await phone.openTab('Stats');
+  await expect(phone.getByTestId('stats-month-distance-text')).toHaveText('6.0 km');
+  await expect(phone.getByTestId('stats-all-time-distance-text')).toHaveText('6.0 km');
 
   await phone.openMoreItem('History');
   await phone.getByTestId('history-journey-card').first().click();
@@ -56,6 +59,9 @@ test('acceptance check 12: delete journey', async ({ phone, rider }) => {
   await phone.pressButton('Back');
   await phone.openTab('Dashboard');
   await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('2.0 km');
+  await phone.openTab('Stats');
+  await expect(phone.getByTestId('stats-month-distance-text')).toHaveText('2.0 km');
+  await expect(phone.getByTestId('stats-all-time-distance-text')).toHaveText('2.0 km');
 });
 
 test('a discarded ride is neither stored nor uploaded', async ({ phone, rider }) => {

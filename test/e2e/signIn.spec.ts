@@ -28,6 +28,8 @@ test('acceptance check 1: first sign-in', async ({ api, phone }) => {
   await phone.pressButton('Save and continue');
 
   await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('0.0 km');
+  await phone.openTab('Stats');
+  await expect(phone.getByText('No rides yet')).toBeVisible();
   expect(await api.dependencies.database.users.findByAuthSubject(EMAIL)).toMatchObject({
     displayName: 'Robin',
     weightKg: 72.5,
