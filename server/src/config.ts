@@ -1,12 +1,8 @@
 import { existsSync } from 'node:fs';
+import type { Organiser } from '@goodspoke/core';
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { OperatorError } from './errors';
-
-export interface Organiser {
-  name: string;
-  address: string;
-}
 
 export interface AppConfig {
   jwtSecret: string;
@@ -17,7 +13,7 @@ export interface AppConfig {
 
 const requiredTextSchema = z.string('is required').trim();
 
-const organiserSchema = requiredTextSchema
+const mailFromSchema = requiredTextSchema
   .transform((mailFrom): Organiser => {
     const [mailbox] = addressparser(mailFrom, { flatten: true });
     return { name: mailbox?.name || 'Goodspoke', address: mailbox?.address ?? '' };
@@ -36,7 +32,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: requiredTextSchema.pipe(
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),
-  MAIL_FROM: organiserSchema,
+  MAIL_FROM: mailFromSchema,
   PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUST_PROXY: z.string().default('loopback'),

@@ -1,4 +1,5 @@
-import type { Organiser } from '../config';
+import type { Organiser } from '@goodspoke/core';
+import { renderDocument } from '../templates';
 import type { MailMessage } from './mailer';
 
 /** Every string is plain text. */
@@ -18,5 +19,6 @@ export function composeMail(
   return {
     ...envelope,
     text: [heading, highlight, ...paragraphs, footer].filter(Boolean).join('\n\n'),
+    html: renderDocument('mail', { heading, highlight, paragraphs, footer }),
   };
 }

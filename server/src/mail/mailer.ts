@@ -1,5 +1,5 @@
+import type { Organiser } from '@goodspoke/core';
 import { createTransport } from 'nodemailer';
-import type { Organiser } from '../config';
 import { ApiError } from '../errors';
 
 const SMTP_CONNECTION_TIMEOUT_MS = 5000;

@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@goodspoke/core';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { ApiError } from '../errors';
 
@@ -43,15 +43,24 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
   });
 };
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+function sendJsonError(response: Response, { code, message, userMessage }: ApiError): void {
+  response.json({ error: { code, message, userMessage } } satisfies ErrorResponse);
+}
+
+/** Logs server errors and sets the status. `sendBody` writes the response body. */
+export function createErrorHandler(
+  logger: Logger,
+  sendBody: (response: Response, error: ApiError) => void = sendJsonError,
+): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { status, code, message, userMessage, retryAfterSeconds } = toApiError(error);
+    const apiError = toApiError(error);
+    const { status, code, retryAfterSeconds } = apiError;
     if (status >= 500) logger.error({ error }, code);
     if (response.headersSent) {
       response.destroy();
       return;
     }
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ error: { code, message, userMessage } } satisfies ErrorResponse);
+    sendBody(response.status(status), apiError);
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PublicPageLinks } from '../../components/about/PublicPageLinks';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -20,7 +21,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     <Screen
       testID="welcome-screen"
       footer={
-        <Button label="Sign in with e-mail" onPress={() => navigation.navigate('SignInEmail')} />
+        <>
+          <Button label="Sign in with e-mail" onPress={() => navigation.navigate('SignInEmail')} />
+          <PublicPageLinks />
+        </>
       }
     >
       <Column gap="sm" align="center" style={styles.introduction}>

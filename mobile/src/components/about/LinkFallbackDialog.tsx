@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { LinkFallback } from '../../hooks/useAboutLinks';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+
+interface LinkFallbackDialogProps extends LinkFallback {
+  onClose: () => void;
+}
+
+export function LinkFallbackDialog({
+  title,
+  message,
+  address,
+  onClose,
+}: LinkFallbackDialogProps): ReactNode {
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <AppText color="textMuted">{message}</AppText>
+      <AppText selectable variant="bodyStrong">
+        {address}
+      </AppText>
+      <Button label="Close" onPress={onClose} />
+    </Dialog>
+  );
+}
