@@ -1,18 +1,7 @@
 import type SQLite from 'react-native-sqlite-storage';
-import type { SqlDatabase, SqlValue } from '../platform/storage';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../platform/storage';
 
 type ErrorCallback = (error: { message?: string }) => void;
-
-/** The callback forms, which the library's published types omit or misstate. */
-interface Connection {
-  executeSql(
-    text: string,
-    values: SqlValue[],
-    onSuccess: (result: SQLite.ResultSet) => void,
-    onError: ErrorCallback,
-  ): void;
-  sqlBatch(statements: [string, SqlValue[]][], onSuccess: () => void, onError: ErrorCallback): void;
-}
 
 /** The library reports failures as plain objects. */
 function promisifyCall<Result>(
@@ -23,17 +12,31 @@ function promisifyCall<Result>(
   );
 }
 
+/**
+ * Sends each statement only after the previous one has succeeded. `sqlBatch` continues after a
+ * failure, and SQLITE_FULL can end the transaction, so its later statements would be committed.
+ */
+function executeSequentially(
+  transaction: SQLite.Transaction,
+  statements: SqlStatement[],
+  index = 0,
+): void {
+  const statement = statements[index];
+  if (!statement) return;
+  const [text, values] = statement;
+  transaction.executeSql(text, values, () =>
+    executeSequentially(transaction, statements, index + 1),
+  );
+}
+
 /** Uses callbacks: in promise mode the library loses statements and hides open failures. */
 export function createSqlDatabase(sqlite: typeof SQLite): SqlDatabase {
-  let connectionPromise: Promise<Connection> | null = null;
+  let connectionPromise: Promise<SQLite.SQLiteDatabase> | null = null;
 
-  function getConnection(): Promise<Connection> {
-    connectionPromise ??= promisifyCall<Connection>((onSuccess, onError) =>
-      sqlite.openDatabase(
-        { name: 'goodspoke.db', location: 'default' },
-        (database) => onSuccess(database as unknown as Connection),
-        onError,
-      ),
+  function getConnection(): Promise<SQLite.SQLiteDatabase> {
+    connectionPromise ??= promisifyCall<SQLite.SQLiteDatabase>((onSuccess, onError) =>
+      // On iOS, the `default` location is excluded from backups.
+      sqlite.openDatabase({ name: 'goodspoke.db', location: 'default' }, onSuccess, onError),
     ).catch((error: unknown) => {
       connectionPromise = null;
       throw error;
@@ -44,18 +47,23 @@ export function createSqlDatabase(sqlite: typeof SQLite): SqlDatabase {
   return {
     queryRows: async <Row>(text: string, values: SqlValue[] = []) => {
       const connection = await getConnection();
-      const result = await promisifyCall<SQLite.ResultSet>((onSuccess, onError) =>
-        connection.executeSql(text, values, onSuccess, onError),
+      return promisifyCall<Row[]>((onSuccess, onError) =>
+        connection.readTransaction(
+          (transaction) =>
+            transaction.executeSql(text, values, (_transaction, { rows }) =>
+              onSuccess(rows.raw() as Row[]),
+            ),
+          onError,
+        ),
       );
-      return result.rows.raw() as Row[];
     },
     executeBatch: async (statements) => {
       const connection = await getConnection();
-      await promisifyCall<void>((onSuccess, onError) =>
-        connection.sqlBatch(
-          statements.map(([text, values = []]) => [text, values]),
-          onSuccess,
+      await promisifyCall((onSuccess, onError) =>
+        connection.transaction(
+          (transaction) => executeSequentially(transaction, statements),
           onError,
+          onSuccess,
         ),
       );
     },
