@@ -1,13 +1,15 @@
 const path = require('node:path');
+const { dotenvPlugin } = require('./dotenv.config');
+
+const SETTINGS_IMPORTER_PATH = path.join(__dirname, 'src/native/nativePlatform.ts');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    [
-      'module:react-native-dotenv',
-      { path: path.join(__dirname, '.env'), allowlist: ['API_BASE_URL', 'MAPBOX_PUBLIC_TOKEN'] },
-    ],
+  // zod uses `export * as`, which the preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  overrides: [
+    // One file only: the plugin also inlines every `process.env.NAME`, ignoring its allowlist,
+    // which would let a dependency embed the build machine's secrets.
+    { test: (filename) => filename === SETTINGS_IMPORTER_PATH, plugins: [dotenvPlugin] },
   ],
 };
