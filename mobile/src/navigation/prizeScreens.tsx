@@ -1,1 +1,4 @@
-export const PRIZE_SCREENS = <></>;
+import { PrizesScreen } from '../screens/prizes/PrizesScreen';
+import { RootStack } from './RootStack';
+
+export const PRIZE_SCREENS = <RootStack.Screen name="Prizes" component={PrizesScreen} />;
