@@ -45,7 +45,7 @@ describeContract('/teams', (api) => {
     expect((await member.getJson('/me')).teamId).toBe(id);
   });
 
-  test('credits a delayed upload to the team at startedAt after the user changes team', async () => {
+  test('R22: credits a delayed upload to the team at startedAt after the user changes team', async () => {
     const [user, firstCaptain, secondCaptain] = await createUsers(3);
     await createTestTeam([firstCaptain, user], 'Team A');
     const offlineUpload = buildJourneyUpload(api.clock.getTimeMs(), { distanceMeters: 4000 });
@@ -60,7 +60,7 @@ describeContract('/teams', (api) => {
     expect((await user.getJson('/me/stats')).monthTotals.km).toBe(7);
   });
 
-  test('admits one of five concurrent joins to a team of 29, and replaces a deleted captain', async () => {
+  test('R23: admits one of five concurrent joins to a team of 29, and replaces a deleted captain', async () => {
     const users = await createUsers(34);
     const { joinCode } = await createTestTeam(users.slice(0, 29));
     const responses = await Promise.all(

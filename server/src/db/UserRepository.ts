@@ -78,6 +78,14 @@ export class UserRepository {
     );
   }
 
+  /** Overwrites the reasons for redrawing the user's prizes: free text that can name them. */
+  async redactRedrawReasons(userId: string, replacementText: string): Promise<void> {
+    await this.sql.executeStatement(
+      'UPDATE redraws SET reason = $2 WHERE previous_winner_id = $1',
+      [userId, replacementText],
+    );
+  }
+
   /** Foreign keys delete or anonymise the user's other rows. */
   async deleteById(userId: string): Promise<void> {
     await this.sql.executeStatement('DELETE FROM users WHERE id = $1', [userId]);

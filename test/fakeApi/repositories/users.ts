@@ -28,6 +28,8 @@ export function createUserRepository(tables) {
       if (!findUser({ authSubject: user.authSubject })) tables.insertRow('users', user);
     },
     updateUser: async (user) => void tables.updateRows('users', { id: user.id }, user),
+    redactRedrawReasons: async (previousWinnerId, reason) =>
+      void tables.updateRows('redraws', { previousWinnerId }, { reason }),
     deleteById: async (userId) => {
       tables.deleteRows('users', { id: userId });
       for (const tableName of CASCADING_TABLES) tables.deleteRows(tableName, { userId });
