@@ -1,1 +1,14 @@
-export const SETTINGS_SCREENS = <></>;
+import { ProfileEditorScreen } from '../screens/settings/ProfileEditorScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RootStack } from './RootStack';
+
+export const SETTINGS_SCREENS = (
+  <>
+    <RootStack.Screen name="Settings" component={SettingsScreen} />
+    <RootStack.Screen
+      name="ProfileEditor"
+      component={ProfileEditorScreen}
+      options={{ presentation: 'fullScreenModal' }}
+    />
+  </>
+);

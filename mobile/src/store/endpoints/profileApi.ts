@@ -18,7 +18,10 @@ const profileApi = baseApi.injectEndpoints({
         }),
       invalidatesTags: (user) => (user ? ['Stats', 'Leaderboard', 'Team', 'Prizes'] : []),
     }),
+    requestDataExport: builder.mutation<null, void>({
+      query: () => ({ method: 'POST', path: '/me/export' }),
+    }),
   }),
 });
 
-export const { useUpdateProfileMutation } = profileApi;
+export const { useUpdateProfileMutation, useRequestDataExportMutation } = profileApi;
