@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, monthSchema, timestampSchema } from './fields';
+import { drawKindSchema } from './prizes';
 
 export const AUDIT_LOG_PAGE_SIZE = 50;
 
@@ -33,7 +34,7 @@ const auditEventSchema = z.discriminatedUnion('action', [
   createEventSchema('prize_redrawn', PRIZE_DETAILS),
   createEventSchema('draw_run', {
     month: monthSchema,
-    draw: z.enum(['top20', 'min10km']),
+    draw: drawKindSchema,
     entrantCount: z.int(),
     awardedPrizeCount: z.int(),
   }),

@@ -1,14 +1,13 @@
-import { type AuditEntry, type DistanceUnit, toUkMoment } from '@goodspoke/core';
+import { type AuditEntry, type DistanceUnit, DRAW_NAMES, toUkMoment } from '@goodspoke/core';
 import { formatDate, formatMonthAndYear } from './formatDate';
+import { formatExactPounds } from './formatExactPounds';
 import { formatCount, formatDistance, formatMoney } from './formatNumber';
 
-const DRAW_NAMES = { top20: 'Top 20', min10km: '10 km' };
 const SECTION_NAMES = { route: 'Route info', wildlife: 'Wildlife', history: 'History' };
 const VERBS = {
   prize_created: 'added',
   prize_updated: 'edited',
   prize_deleted: 'deleted',
-  prize_redrawn: 'redrew',
   guide_entry_created: 'added',
   guide_entry_updated: 'edited',
   guide_entry_deleted: 'deleted',
@@ -26,7 +25,7 @@ export function formatAuditEntry(entry: AuditEntry, unit: DistanceUnit): string 
     case 'challenge_saved': {
       const { month, targetKm, charityName, ratePerKm } = entry.details;
       const target = formatDistance(targetKm, unit, Number.isInteger(targetKm) ? 0 : 1);
-      return `${actor} set the ${formatMonthAndYear(month)} target to ${target}, at ${formatMoney(ratePerKm)} per km for ${charityName}.`;
+      return `${actor} set the ${formatMonthAndYear(month)} target to ${target}, at £${formatExactPounds(ratePerKm)} per km for ${charityName}.`;
     }
     case 'donation_recorded': {
       const { month, amountGbp, paymentDate, paymentReference } = entry.details;
@@ -36,11 +35,12 @@ export function formatAuditEntry(entry: AuditEntry, unit: DistanceUnit): string 
     case 'prize_created':
     case 'prize_updated':
     case 'prize_deleted':
-    case 'prize_redrawn':
       return `${actor} ${VERBS[entry.action]} the ${formatMonthAndYear(entry.details.month)} prize “${entry.details.title}”.`;
+    case 'prize_redrawn':
+      return `${actor} redrew the ${formatMonthAndYear(entry.details.month)} prize “${entry.details.title}”, which ${subjectName ?? 'a former rider'} had won.`;
     case 'draw_run': {
       const { month, draw, entrantCount, awardedPrizeCount } = entry.details;
-      return `${actor} ran the ${DRAW_NAMES[draw]} draw for ${formatMonthAndYear(month)}, with ${formatCount(entrantCount, 'rider')} entered and ${formatCount(awardedPrizeCount, 'prize')} awarded.`;
+      return `${actor} ran the ${DRAW_NAMES[draw]} for ${formatMonthAndYear(month)}, with ${formatCount(entrantCount, 'rider')} entered and ${formatCount(awardedPrizeCount, 'prize')} awarded.`;
     }
     case 'guide_entry_created':
     case 'guide_entry_updated':

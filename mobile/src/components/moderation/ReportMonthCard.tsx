@@ -2,7 +2,13 @@ import { isMonthClosed, type ReportRow } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { formatMonthAndYear } from '../../utils/formatDate';
-import { formatDistance, formatMass, formatMoney, formatNumber } from '../../utils/formatNumber';
+import {
+  formatDistance,
+  formatMass,
+  formatMoney,
+  formatNumber,
+  formatProgressValue,
+} from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -31,7 +37,9 @@ export function ReportMonthCard({ row, nowMs }: { row: ReportRow; nowMs: number 
         <Badge {...describeTargetStatus(row, nowMs)} />
       </Row>
       <Column>
-        <AppText variant="figure">{formatDistance(row.communityKm, unit)}</AppText>
+        <AppText variant="figure">
+          {formatProgressValue(row.communityKm, row.targetKm ?? 0, unit)} {unit}
+        </AppText>
         {row.targetKm !== null && (
           <Column gap="sm">
             <AppText variant="caption" color="textMuted">

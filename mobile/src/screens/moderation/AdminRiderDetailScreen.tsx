@@ -30,11 +30,20 @@ export function AdminRiderDetailScreen({
   const journeyPages = useListModeratedJourneysInfiniteQuery(userId);
   const journeys = usePagedData(journeyPages, (page) => page.journeys);
   const user = userQuery.data;
+  const isDeleted = userQuery.error?.status === 404;
 
-  if (!user || userQuery.error?.status === 404) {
+  if (!user || isDeleted) {
     return (
       <Screen title="Rider" dismissButton="back" testID="admin-rider-detail-screen">
-        <QueryPlaceholder query={userQuery} />
+        {isDeleted ? (
+          <EmptyState
+            icon="account-off-outline"
+            title="This rider deleted their account"
+            message="Their details and rides are no longer kept."
+          />
+        ) : (
+          <QueryPlaceholder query={userQuery} />
+        )}
       </Screen>
     );
   }
