@@ -32,12 +32,14 @@ export function LeaderboardsScreen(): ReactNode {
       <Column gap="sm" style={styles.controls}>
         <SegmentedControl
           label="Leaderboard"
+          hasEqualSegments
           options={SCOPE_OPTIONS}
           value={filter.scope}
           onChange={(scope) => setFilter({ ...filter, scope })}
         />
         <SegmentedControl
           label="Period"
+          hasEqualSegments
           options={PERIOD_OPTIONS}
           value={filter.period}
           onChange={(period) => setFilter({ ...filter, period })}

@@ -16,9 +16,25 @@ export function formatNumber(value: number, decimalCount = 0): string {
   return numberFormats[decimalCount].format(roundToDecimals(value, decimalCount));
 }
 
-/** "42.6" */
+/** Rounds to the nearest value, except that a `km` below `goalKm` is never rounded up to the goal. */
+export function formatProgressValue(
+  km: number,
+  goalKm: number,
+  unit: DistanceUnit,
+  decimalCount: number,
+): string {
+  const value = convertKmToUnit(km, unit);
+  if (km >= goalKm) return formatNumber(value, decimalCount);
+  const roundedGoal = roundToDecimals(convertKmToUnit(goalKm, unit), decimalCount);
+  const maxValue = Math.max(0, roundedGoal - 10 ** -decimalCount);
+  return formatNumber(Math.min(value, maxValue), decimalCount);
+}
+
+/** "42.6". With decimals, only a distance that earns the draw entry reads as 10 km: 9.96 is "9.9". */
 export function formatDistanceValue(km: number, unit: DistanceUnit, decimalCount = 1): string {
-  return formatNumber(convertKmToUnit(km, unit), decimalCount);
+  return decimalCount === 0
+    ? formatNumber(convertKmToUnit(km, unit))
+    : formatProgressValue(km, DISTANCE_DRAW_MIN_KM, unit, decimalCount);
 }
 
 /** "42.6 km", with a non-breaking space. */
@@ -26,23 +42,7 @@ export function formatDistance(km: number, unit: DistanceUnit, decimalCount = 1)
   return `${formatDistanceValue(km, unit, decimalCount)}\u00A0${unit}`;
 }
 
-/** Like `formatDistanceValue`, but a `km` below `goalKm` is never rounded up to the goal. */
-export function formatProgressValue(
-  km: number,
-  goalKm: number,
-  unit: DistanceUnit,
-  decimalCount = 1,
-): string {
-  if (km >= goalKm) return formatDistanceValue(km, unit, decimalCount);
-  const roundedGoal = roundToDecimals(convertKmToUnit(goalKm, unit), decimalCount);
-  const maxValue = Math.max(0, roundedGoal - 10 ** -decimalCount);
-  return formatNumber(Math.min(convertKmToUnit(km, unit), maxValue), decimalCount);
-}
-
-/** "9.9 km" for 9.96: a total reads 10 km only when it qualifies for the 10 km draw. */
-export function formatTotalDistance(km: number, unit: DistanceUnit, decimalCount = 1): string {
-  return `${formatProgressValue(km, DISTANCE_DRAW_MIN_KM, unit, decimalCount)}\u00A0${unit}`;
-}
+export { formatDistance as formatTotalDistance };
 
 /** At least "0.1 km". Halves round down, so that a total and its remainder add up to the goal. */
 export function formatRemainingDistance(km: number, unit: DistanceUnit): string {

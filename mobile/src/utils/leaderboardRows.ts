@@ -1,5 +1,5 @@
 import type { DistanceUnit, LeaderboardPage, LeaderboardRow } from '@goodspoke/core';
-import { formatTotalDistance } from './formatNumber';
+import { formatDistance } from './formatNumber';
 
 export const LEADERBOARD_DECIMAL_COUNT = 2;
 /** Enough to distinguish totals that differ by one metre. */
@@ -20,7 +20,7 @@ export function mergeLeaderboardPages(pages: LeaderboardPage[]): LeaderboardRow[
 export function addDistanceTexts(rows: LeaderboardRow[], unit: DistanceUnit): DisplayedRow[] {
   const roundedRows = rows.map((row) => ({
     ...row,
-    distanceText: formatTotalDistance(row.km, unit, LEADERBOARD_DECIMAL_COUNT),
+    distanceText: formatDistance(row.km, unit, LEADERBOARD_DECIMAL_COUNT),
   }));
   const ambiguousTexts = new Set<string>();
   roundedRows.forEach(({ distanceText, rank }, index) => {
@@ -30,7 +30,7 @@ export function addDistanceTexts(rows: LeaderboardRow[], unit: DistanceUnit): Di
   });
   return roundedRows.map((row) =>
     ambiguousTexts.has(row.distanceText)
-      ? { ...row, distanceText: formatTotalDistance(row.km, unit, EXACT_DECIMAL_COUNTS[unit]) }
+      ? { ...row, distanceText: formatDistance(row.km, unit, EXACT_DECIMAL_COUNTS[unit]) }
       : row,
   );
 }

@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Aligns the segments of stacked controls. The parent must determine the width. */
+  hasEqualSegments?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -18,8 +20,11 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  hasEqualSegments,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  // Just under an equal share, so that rounding never wraps the last segment.
+  const widthStyle = hasEqualSegments && ({ minWidth: `${99 / options.length}%` } as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -30,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, widthStyle, isSelected && styles.selected]}
           >
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}

@@ -1,7 +1,7 @@
 import type { EntryStatus, Month } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
-import { formatTotalDistance } from '../../utils/formatNumber';
+import { formatDistance } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
@@ -21,7 +21,7 @@ export function MonthCard({ month, entryStatus }: MonthCardProps): ReactNode {
       <Row justify="space-between" canWrap>
         <Heading>Your month</Heading>
         <AppText variant="figure" testID="dashboard-month-distance-text">
-          {formatTotalDistance(entryStatus.monthKm, unit)}
+          {formatDistance(entryStatus.monthKm, unit)}
         </AppText>
       </Row>
       <PendingDistance month={month} testID="dashboard-pending-distance-text" />

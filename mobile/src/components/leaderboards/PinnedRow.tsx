@@ -6,7 +6,7 @@ import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import type { Leaderboard } from '../../hooks/useLeaderboard';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
-import { formatTotalDistance } from '../../utils/formatNumber';
+import { formatDistance } from '../../utils/formatNumber';
 import { LEADERBOARD_DECIMAL_COUNT } from '../../utils/leaderboardRows';
 import { Button } from '../common/Button';
 import { OWNER_LABELS, RankRow } from './RankRow';
@@ -42,9 +42,9 @@ export function PinnedRow({ scope, leaderboard }: PinnedRowProps): ReactNode {
       name={name ?? 'Your team'}
       ownerLabel={name === null ? undefined : OWNER_LABELS[scope]}
       distanceText={
-        listedRow?.distanceText ??
-        formatTotalDistance(row?.km ?? 0, unit, LEADERBOARD_DECIMAL_COUNT)
+        listedRow?.distanceText ?? formatDistance(row?.km ?? 0, unit, LEADERBOARD_DECIMAL_COUNT)
       }
+      maxNameLineCount={2}
       style={styles.row}
       testID="leaderboards-pinned-row"
     />

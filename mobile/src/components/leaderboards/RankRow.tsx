@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { formatNumber } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
-import { Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 
 const MAX_HIGHLIGHTED_RANK = 3;
+/** With larger text, the distance moves below the name. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface RankRowProps {
   /** Null without distance. */
@@ -15,6 +17,7 @@ interface RankRowProps {
   distanceText: string;
   /** Set on the row of the user or their team, which is then highlighted. */
   ownerLabel?: string;
+  maxNameLineCount?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -26,12 +29,15 @@ export const RankRow = memo(function RankRowContent({
   name,
   distanceText,
   ownerLabel,
+  maxNameLineCount,
   style,
   testID,
 }: RankRowProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const isTopRank = rank !== null && rank <= MAX_HIGHLIGHTED_RANK;
   const label = ownerLabel ? `${name} (${ownerLabel})` : name;
+  const distance = <AppText variant="bodyStrong">{distanceText}</AppText>;
   return (
     <Row
       accessible
@@ -48,12 +54,13 @@ export const RankRow = memo(function RankRowContent({
           {rank === null ? '–' : formatNumber(rank)}
         </AppText>
       </View>
-      <AppText variant={ownerLabel ? 'bodyStrong' : 'body'} style={styles.name}>
-        {label}
-      </AppText>
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-        {distanceText}
-      </AppText>
+      <Column isFlexible>
+        <AppText variant={ownerLabel ? 'bodyStrong' : 'body'} numberOfLines={maxNameLineCount}>
+          {label}
+        </AppText>
+        {isStacked && distance}
+      </Column>
+      {!isStacked && distance}
     </Row>
   );
 });
@@ -74,5 +81,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
   },
   topRank: { backgroundColor: colors.primary },
-  name: { flex: 1 },
 }));

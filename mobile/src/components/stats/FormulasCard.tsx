@@ -1,11 +1,4 @@
-import {
-  CALORIES_PER_KG_PER_KM,
-  CO2_SAVED_KG_PER_KM,
-  convertKmToUnit,
-  DEFAULT_CALORIES_PER_KM,
-  MONEY_SAVED_GBP_PER_KM,
-  UPLOAD_GRACE_DAY_COUNT,
-} from '@goodspoke/core';
+import { computeSavings, convertKmToUnit, UPLOAD_GRACE_DAY_COUNT } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatMass, formatMoney, formatNumber } from '../../utils/formatNumber';
@@ -16,11 +9,9 @@ import { ListRow } from '../common/ListRow';
 
 export function FormulasCard(): ReactNode {
   const { units, weightKg } = useCurrentUser();
-  const kmPerUnit = 1 / convertKmToUnit(1, units);
+  const rates = computeSavings(1 / convertKmToUnit(1, units), weightKg);
   const perUnitText = units === 'km' ? 'per km' : 'per mile';
-  const caloriesPerKm =
-    weightKg === null ? DEFAULT_CALORIES_PER_KM : weightKg * CALORIES_PER_KG_PER_KM;
-  const caloriesText = `${formatNumber(caloriesPerKm * kmPerUnit, 1)} kcal ${perUnitText}`;
+  const caloriesText = `About ${formatNumber(rates.calories)} kcal ${perUnitText}`;
   return (
     <Column gap="sm">
       <Heading>How we work it out</Heading>
@@ -33,12 +24,12 @@ export function FormulasCard(): ReactNode {
         <ListRow
           icon="leaf"
           label="CO₂ saved"
-          description={`${formatNumber(CO2_SAVED_KG_PER_KM * kmPerUnit, 2)} kg ${perUnitText}, compared with going by car.`}
+          description={`${formatNumber(rates.co2SavedKg, 2)} kg ${perUnitText}, compared with going by car.`}
         />
         <ListRow
           icon="piggy-bank-outline"
           label="Money saved"
-          description={`${formatMoney(MONEY_SAVED_GBP_PER_KM * kmPerUnit)} ${perUnitText}, the assumed cost of car fuel and wear.`}
+          description={`${formatMoney(rates.moneySavedGbp)} ${perUnitText}, the assumed cost of car fuel and wear.`}
         />
         <ListRow
           icon="fire"
@@ -46,7 +37,7 @@ export function FormulasCard(): ReactNode {
           description={
             weightKg === null
               ? `${caloriesText}. Add your weight in Settings for a closer estimate.`
-              : `${caloriesText}, estimated from your weight of ${formatMass(weightKg)}.`
+              : `${caloriesText}, based on your weight of ${formatMass(weightKg)}.`
           }
         />
       </Card>

@@ -1,4 +1,4 @@
-import { convertKmToUnit, DISTANCE_DRAW_MIN_KM, type Month } from '@goodspoke/core';
+import { convertKmToUnit, type Month } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -6,7 +6,7 @@ import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { formatMonthAndYear, formatShortMonthName } from '../../utils/formatDate';
-import { formatProgressValue, formatTotalDistance } from '../../utils/formatNumber';
+import { formatDistance, formatDistanceValue } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 
@@ -27,29 +27,28 @@ export function MonthBar({ month, km, maxKm, isCurrentMonth }: MonthBarProps): R
   const unit = useDistanceUnit();
   const { colors, isDark } = useTheme();
   const height = Math.max(MIN_BAR_HEIGHT, km && (km / maxKm) * MAX_BAR_HEIGHT);
-  // `primary` equals `accent` in the dark theme.
-  const pastColor = isDark ? colors.accentMuted : colors.primary;
-  const color = isCurrentMonth ? colors.accent : pastColor;
+  const color = isCurrentMonth ? colors.accent : colors.primary;
+  // `primary` equals `accent` in the dark theme, so opacity distinguishes past months there.
+  const opacity = isDark && !isCurrentMonth && km > 0 ? 0.5 : 1;
   const decimalCount = km > 0 && convertKmToUnit(km, unit) < 10 ? 1 : 0;
   return (
     <Column
       accessible
       role="img"
-      aria-label={`${formatMonthAndYear(month)}: ${formatTotalDistance(km, unit)}`}
+      aria-label={`${formatMonthAndYear(month)}: ${formatDistance(km, unit)}`}
       isFlexible
       align="center"
       justify="flex-end"
       gap="xs"
       style={styles.column}
     >
-      <AppText {...LABEL_PROPS}>
-        {formatProgressValue(km, DISTANCE_DRAW_MIN_KM, unit, decimalCount)}
-      </AppText>
+      <AppText {...LABEL_PROPS}>{formatDistanceValue(km, unit, decimalCount)}</AppText>
       <Svg width={BAR_WIDTH} height={height}>
         <Rect
           width={BAR_WIDTH}
           height={height}
           rx={Math.min(SPACING.sm, height / 2)}
+          opacity={opacity}
           fill={km > 0 ? color : colors.border}
         />
       </Svg>

@@ -1,7 +1,7 @@
 import type { Month, StatsTotal } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
-import { formatCount, formatTotalDistance } from '../../utils/formatNumber';
+import { formatCount, formatDistance } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
@@ -31,7 +31,7 @@ export function TotalsCard({ title, totals, month, testIdPrefix }: TotalsCardPro
         </Column>
         {totals && (
           <AppText variant="figure" testID={`${testIdPrefix}-distance-text`}>
-            {formatTotalDistance(totals.km, unit)}
+            {formatDistance(totals.km, unit)}
           </AppText>
         )}
       </Row>
