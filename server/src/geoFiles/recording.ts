@@ -1,37 +1,54 @@
-import { isValidCoordinate, type TrackPoint } from '@goodspoke/core';
+import type { TrackPoint } from '@goodspoke/core';
 import type { Element } from '@xmldom/xmldom';
+import { z } from 'zod';
 import { OperatorError } from '../errors';
-import { parseXml } from './geoFile';
+import { parseGpxCoordinate } from './gpxShapes';
+import { createValueError, listElements, parseXml } from './xml';
 
 const DEFAULT_ACCURACY_METERS = 8;
 
 function getChildText(element: Element, localName: string): string {
-  return element.getElementsByTagNameNS('*', localName)[0]?.textContent?.trim() ?? '';
+  return listElements(element, localName)[0]?.textContent?.trim() ?? '';
 }
 
-function parseTrackPoint(element: Element): TrackPoint {
-  const time = getChildText(element, 'time');
-  return {
-    // GPX times are UTC; Date.parse would read one without an offset as local time.
-    t: Date.parse(/(Z|[+-]\d\d:?\d\d)$/i.test(time) ? time : `${time}Z`),
-    lat: parseFloat(element.getAttribute('lat') ?? ''),
-    lon: parseFloat(element.getAttribute('lon') ?? ''),
-    accuracyM:
-      Number(getChildText(element, 'accuracy_horizontal') || getChildText(element, 'accuracy')) ||
-      DEFAULT_ACCURACY_METERS,
-    speedMs: Number(getChildText(element, 'speed')) || null,
-  };
+/** Returns 0 if the child is absent or empty. */
+function parseChildNumber(element: Element, localName: string): number {
+  const text = getChildText(element, localName);
+  if (Number.isFinite(Number(text))) return Number(text);
+  throw createValueError(element, localName, text, 'a number, such as 4.5');
 }
 
-/** Reads a GPX recording's timed points. Uses the DOM because togeojson drops per-point accuracy. */
+function parseTimeMs(element: Element, time: string): number {
+  // GPX times are UTC; Date.parse would read one without an offset as local time.
+  const timeMs = Date.parse(/(Z|[+-]\d\d:?\d\d)$/i.test(time) ? time : `${time}Z`);
+  // Date.parse also accepts 30 February, and reads 01/02/2027 month first.
+  if (z.regexes.date.test(time.slice(0, 10)) && Number.isFinite(timeMs)) return timeMs;
+  throw createValueError(element, 'time', time, 'ISO 8601, such as 2027-06-15T08:00:00Z');
+}
+
+/** Skips points without a time, which belong to a planned track. */
+function parseTrackPoints(segment: Element): TrackPoint[] {
+  return listElements(segment, 'trkpt').flatMap((element) => {
+    const time = getChildText(element, 'time');
+    if (!time) return [];
+    return {
+      ...parseGpxCoordinate(element),
+      t: parseTimeMs(element, time),
+      accuracyM:
+        parseChildNumber(element, 'accuracy_horizontal') ||
+        parseChildNumber(element, 'accuracy') ||
+        DEFAULT_ACCURACY_METERS,
+      speedMs: parseChildNumber(element, 'speed') || null,
+    };
+  });
+}
+
+/** Reads a GPX recording's timed points, with its segments in time order. */
 export function parseRecording(gpxText: string): [TrackPoint, ...TrackPoint[]] {
-  const elements = [...parseXml(gpxText).getElementsByTagNameNS('*', 'trkpt')];
-  const [firstPoint, ...otherPoints] = elements
-    .map(parseTrackPoint)
-    .filter((point) => Number.isFinite(point.t) && isValidCoordinate(point));
-  if (!firstPoint)
-    throw new OperatorError(
-      `GPX file has no <trkpt> with a position and a <time> (trkpt count: ${elements.length})`,
-    );
+  const [firstPoint, ...otherPoints] = listElements(parseXml(gpxText), 'trkseg')
+    .map(parseTrackPoints)
+    .sort((left, right) => (left[0]?.t ?? 0) - (right[0]?.t ?? 0))
+    .flat();
+  if (!firstPoint) throw new OperatorError('GPX file has no <trkpt> with a <time> in a <trkseg>');
   return [firstPoint, ...otherPoints];
 }

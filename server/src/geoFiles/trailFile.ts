@@ -1,37 +1,32 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import {
+  convertMetersToKm,
   type Coordinate,
   decodePolyline,
   encodePolyline,
+  findEndPlaces,
   measureLineMeters,
   type Trail,
+  TrailIndex,
 } from '@goodspoke/core';
-import { gpx, kml } from '@tmcw/togeojson';
 import { OperatorError } from '../errors';
-import { parseXml, readGeoFile } from './geoFile';
-import { extractLines } from './geoJsonLines';
+import { readGeoFile } from './geoFile';
+import { readGeoJsonShapes } from './geoJsonShapes';
+import { readGpxShapes } from './gpxShapes';
+import { readKmlShapes } from './kmlShapes';
+import { assertWithinLimit } from './limits';
+import type { Shape } from './Shape';
 
-export const MAX_TRAIL_POINT_COUNT = 100_000;
-export const MAX_TRAIL_KM = 1000;
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new OperatorError(`File is not valid UTF-8 JSON: ${(error as Error).message}`);
-  }
-}
-
-function convertToGeoJson(text: string, extension: string): unknown {
+function readShapes(text: string, extension: string): Iterable<Shape> {
   switch (extension.toLowerCase()) {
     case '.gpx':
-      return gpx(parseXml(text));
+      return readGpxShapes(text);
     case '.kml':
-      return kml(parseXml(text));
+      return readKmlShapes(text);
     case '.geojson':
     case '.json':
-      return parseJson(text);
+      return readGeoJsonShapes(text);
     default:
       throw new OperatorError(
         `Unsupported file extension "${extension}"; expected .gpx, .kml, .geojson or .json (unzip a .kmz first)`,
@@ -40,26 +35,28 @@ function convertToGeoJson(text: string, extension: string): unknown {
 }
 
 function measureLinesKm(lines: Coordinate[][]): number {
-  return lines.reduce((sum, line) => sum + measureLineMeters(line), 0) / 1000;
+  return convertMetersToKm(lines.reduce((sum, line) => sum + measureLineMeters(line), 0));
 }
 
-export function buildTrail(candidateLines: Coordinate[][]): Trail {
-  const lines = candidateLines.filter((line) => measureLineMeters(line) > 0);
+function assertAxisOrder(line: Coordinate[]): void {
+  const { startPlace } = findEndPlaces(
+    line.slice(0, 1).map(({ lat, lon }) => ({ lat: lon, lon: lat })),
+  );
+  if (startPlace) {
+    throw new OperatorError(
+      `Latitude and longitude are swapped: ${JSON.stringify(line[0])} is near ${startPlace} only when reversed; KML and GeoJSON put longitude first`,
+    );
+  }
+}
+
+/** Each line becomes one segment; separate lines are never joined. */
+export function buildTrail(lines: Coordinate[][]): Trail {
   if (lines.length === 0)
     throw new OperatorError(
       'File has no line: expected a track, route or LineString with 2 or more distinct points',
     );
-  const pointCount = lines.reduce((sum, line) => sum + line.length, 0);
-  if (pointCount > MAX_TRAIL_POINT_COUNT)
-    throw new OperatorError(
-      `pointCount ${pointCount} exceeds MAX_TRAIL_POINT_COUNT (${MAX_TRAIL_POINT_COUNT})`,
-    );
-  const lengthKm = measureLinesKm(lines);
-  if (lengthKm > MAX_TRAIL_KM)
-    throw new OperatorError(
-      `Trail length ${lengthKm.toFixed(2)} km exceeds MAX_TRAIL_KM (${MAX_TRAIL_KM})`,
-    );
-
+  lines.forEach(assertAxisOrder);
+  assertWithinLimit('lengthKm', measureLinesKm(lines));
   const segments = lines.map((line, index) => ({ id: index + 1, polyline: encodePolyline(line) }));
   return {
     version: createHash('sha256').update(JSON.stringify(segments)).digest('hex').slice(0, 16),
@@ -67,8 +64,37 @@ export function buildTrail(candidateLines: Coordinate[][]): Trail {
   };
 }
 
+/** Route planners save a track together with a route of its via points, which would add shortcuts. */
+function removeRedundantRoutes(routes: Coordinate[][], tracks: Coordinate[][]): Coordinate[][] {
+  if (routes.length === 0 || tracks.length === 0) return routes;
+  const trackIndex = new TrailIndex(buildTrail(tracks));
+  return routes.filter((route) => !route.every((point) => trackIndex.isOnTrail(point)));
+}
+
+function selectTrailLines(shapes: Iterable<Shape>): Coordinate[][] {
+  const linesByKind: Record<Shape['kind'], Coordinate[][]> = {
+    line: [],
+    route: [],
+    outer_ring: [],
+    inner_ring: [],
+  };
+  let pointCount = 0;
+  for (const { kind, coordinates } of shapes) {
+    pointCount += coordinates.length;
+    assertWithinLimit('pointCount', pointCount);
+    if (measureLineMeters(coordinates) > 0) linesByKind[kind].push(coordinates);
+  }
+  const { line: lines, route: routes, outer_ring: polygons, inner_ring: holes } = linesByKind;
+  if (polygons.length === 0) return [...lines, ...removeRedundantRoutes(routes, lines)];
+  // Google My Maps saves a line that ends at its start as a polygon.
+  if (polygons.length === 1 && holes.length === 0 && lines.length === 0) return polygons;
+  throw new OperatorError(
+    `Ambiguous polygons (polygonCount ${polygons.length}, holeCount ${holes.length}, lineCount ${lines.length}): each could be a loop of the trail or an area; redraw loops as lines and remove areas`,
+  );
+}
+
 export function parseTrail(text: string, extension: string): Trail {
-  return buildTrail(extractLines(convertToGeoJson(text, extension)));
+  return buildTrail(selectTrailLines(readShapes(text, extension)));
 }
 
 export async function readTrailFile(filePath: string): Promise<Trail> {

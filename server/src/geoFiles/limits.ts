@@ -1,0 +1,24 @@
+import { OperatorError } from '../errors';
+
+export const GEO_FILE_LIMITS = {
+  pointCount: 100_000,
+  lengthKm: 1000,
+  nestingDepth: 50,
+  // These bound the parsers' time and memory, so they are checked before parsing.
+  xmlElementCount: 500_000,
+  xmlAttributeCount: 1_000_000,
+  xmlTabAndNewlineCount: 4_000_000,
+  jsonValueCount: 2_000_000,
+};
+
+type LimitName = keyof typeof GEO_FILE_LIMITS;
+
+export function assertWithinLimit(name: LimitName, value: number): void {
+  if (value > GEO_FILE_LIMITS[name])
+    throw new OperatorError(`${name} ${value} exceeds the limit (${GEO_FILE_LIMITS[name]})`);
+}
+
+/** `pattern` must have the `g` flag. */
+export function assertMatchCountWithinLimit(name: LimitName, text: string, pattern: RegExp): void {
+  for (let matchCount = 1; pattern.test(text); matchCount++) assertWithinLimit(name, matchCount);
+}
