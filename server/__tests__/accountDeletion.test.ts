@@ -1,7 +1,12 @@
 import { startApiForEachTest } from '../../test/contract/describeContract';
 import { expectExactTotals } from '../../test/support/expectExactTotals';
 import { createRealApi } from '../../test/support/realApi';
+import { createTestTeam } from '../../test/support/testTeams';
+import { createTestUser } from '../../test/support/testUsers';
 import { createUserWithHistory } from '../../test/support/userWithHistory';
+import { waitUntil } from '../../test/support/waitUntil';
+import { endMembership } from '../src/services/memberships';
+import { lockAndReadUser } from '../src/services/users';
 
 const api = startApiForEachTest(createRealApi);
 
@@ -43,5 +48,30 @@ test("no table holds a deleted user's name, addresses, weight or paths", async (
   expect(
     (await listTablesContaining(user.id)).filter((name) => !name.startsWith('pgboss.')),
   ).toEqual([]);
+  await expectExactTotals(api.pool);
+});
+
+test('succeeds while another transaction deletes a former team', async () => {
+  const [captain, user] = [await createTestUser(api), await createTestUser(api)];
+  await createTestTeam([captain, user]);
+  await user.uploadJourney(2);
+  await user.post('/teams/leave').expect(204);
+
+  let deletionStatus;
+  await api.dependencies.database.runTransaction(async (transaction) => {
+    await endMembership(
+      transaction,
+      await lockAndReadUser(transaction, captain.id),
+      api.clock.getTimeMs(),
+    );
+    deletionStatus = user.delete('/me').then(({ status }) => status);
+    await waitUntil(async () => {
+      const { rowCount } = await api.pool.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+      return rowCount > 0;
+    });
+  });
+  expect(await deletionStatus).toBe(204);
   await expectExactTotals(api.pool);
 });
