@@ -21,7 +21,7 @@ export function formatProgressValue(
   km: number,
   goalKm: number,
   unit: DistanceUnit,
-  decimalCount: number,
+  decimalCount = 1,
 ): string {
   const value = convertKmToUnit(km, unit);
   if (km >= goalKm) return formatNumber(value, decimalCount);
