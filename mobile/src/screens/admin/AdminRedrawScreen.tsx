@@ -40,7 +40,7 @@ export function AdminRedrawScreen({ navigation, route }: ScreenProps<'AdminRedra
         control={form.control}
         name="reason"
         label="Reason"
-        hint="Only organisers see this. It’s kept for good, so leave out names and personal details."
+        hint="This is kept for good, so leave out names and personal details. The previous winner sees it if they ask for their data."
         placeholder="The winner didn’t reply"
         multiline
       />
