@@ -15,7 +15,7 @@ const CHALLENGES = [
       'Plants and joins up hedgerows so that red squirrels and dormice can move safely between woods.',
   },
   {
-    targetMeters: 5_000_000,
+    targetMeters: 3_200_000,
     charityName: 'Second Wind Cycles',
     charityBlurb:
       'Repairs donated bikes and gives them to young people who need a way to get to college or work.',
