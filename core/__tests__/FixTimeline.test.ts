@@ -67,3 +67,25 @@ test.each([
     timePairs.map(([fixTimeMs, deviceTimeMs]) => timeline.convertFixTime(fixTimeMs, deviceTimeMs)),
   ).toEqual(expectedTimes);
 });
+
+test('with canRealign, follows a changed device clock but keeps the intervals of a late batch', () => {
+  const timeline = new FixTimeline();
+  const convertTimes = (pairs) => pairs.map((pair) => timeline.convertFixTime(...pair, true));
+  convertTimes([
+    [0, 0],
+    [1000, 1000],
+  ]);
+  expect(
+    convertTimes([
+      [2000, 90_000],
+      [3000, 90_000],
+      [91_000, 91_000],
+    ]),
+  ).toEqual([2000, 3000, 91_000]);
+  expect(
+    convertTimes([
+      [92_000, 92_000 + HOUR_MS],
+      [93_000, 93_000 + HOUR_MS],
+    ]),
+  ).toEqual([92_000, 93_000 + HOUR_MS]);
+});

@@ -2,11 +2,19 @@ import { MINUTE_MS } from '../time';
 import { measureDistanceMeters } from '../trail/geometry';
 import type { TrailIndex } from '../trail/TrailIndex';
 import { AccuracyPolicy, WAITING_DISTANCE_FILTER_METERS } from './AccuracyPolicy';
-import { classifySegment, measureSpeed, passesDistanceFilter, type TrackPoint } from './segments';
+import {
+  classifySegment,
+  MAX_ACCURACY_METERS,
+  measureSpeed,
+  passesDistanceFilter,
+  type TrackPoint,
+} from './segments';
 
 export const AUTOMATIC_END_TIMEOUT_MS = 5 * MINUTE_MS;
 const START_FIX_COUNT = 3;
 const MIN_CYCLING_SPEED_METERS_PER_SECOND = 2;
+/** Without a reported speed, position noise over a shorter distance makes a walk look like cycling. */
+const UNKNOWN_SPEED_DISTANCE_FILTER_METERS = 80;
 
 export type DetectorEvent =
   | { type: 'journey_started'; startedAtMs: number; points: TrackPoint[] }
@@ -30,9 +38,12 @@ function createWaitingState(lastPoint: TrackPoint | null): WaitingState {
   return { phase: 'waiting', accuracyPolicy: new AccuracyPolicy(lastPoint), startFixes: [] };
 }
 
+function getReportedSpeed({ speedMs }: TrackPoint): number | null {
+  return speedMs !== null && speedMs > 0 ? speedMs : null;
+}
+
 function isCyclingSegment(trailIndex: TrailIndex, from: TrackPoint, to: TrackPoint): boolean {
-  // Position noise can make a walk look faster, so a known reported speed has to agree.
-  const reportedSpeed = to.speedMs !== null && to.speedMs > 0 ? to.speedMs : Infinity;
+  const reportedSpeed = getReportedSpeed(to) ?? Infinity;
   return (
     classifySegment(trailIndex, from, to) === 'counted' &&
     Math.min(measureSpeed(from, to), reportedSpeed) >= MIN_CYCLING_SPEED_METERS_PER_SECOND
@@ -90,9 +101,15 @@ export class AutomaticDetector {
   private detectStart(state: WaitingState, fix: TrackPoint): DetectorEvent | null {
     const trailIndex = this.getTrailIndex();
     state.accuracyPolicy.addFix(trailIndex, fix);
-    const previousFix = state.startFixes.at(-1);
-    if (previousFix && measureDistanceMeters(previousFix, fix) < WAITING_DISTANCE_FILTER_METERS)
+    if (fix.accuracyM > MAX_ACCURACY_METERS) {
+      state.startFixes = [];
       return null;
+    }
+    const previousFix = state.startFixes.at(-1);
+    const filterMeters = getReportedSpeed(fix)
+      ? WAITING_DISTANCE_FILTER_METERS
+      : UNKNOWN_SPEED_DISTANCE_FILTER_METERS;
+    if (previousFix && measureDistanceMeters(previousFix, fix) < filterMeters) return null;
     const isCycling = previousFix && isCyclingSegment(trailIndex, previousFix, fix);
     const points = isCycling ? [...state.startFixes, fix] : [fix];
     state.startFixes = points;
