@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import { useServices } from '../hooks/useServices';
+import type { ReactNode } from 'react';
+import { useForegroundReporting } from '../hooks/useForegroundReporting';
 import { useAppSelector } from '../hooks/useStore';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
@@ -65,9 +65,7 @@ export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const launchStatus = useAppSelector((state) => state.app.launchStatus);
   const flow = useAppSelector(selectFlow);
-  const { tracking } = useServices();
-  // A headless process mounts no component, so a mount means that the app is in the foreground.
-  useEffect(() => void tracking.enterForeground(), [tracking]);
+  useForegroundReporting();
   if (launchStatus !== 'ready') return <LaunchScreen hasFailed={launchStatus === 'failed'} />;
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -34,8 +34,8 @@ export class TrackingController {
   readonly modeChanges = new Emitter<TrackingMode>();
   private status = INITIAL_TRACKING_STATUS;
   private userId: string | null = null;
-  /** False in a process that Android started without an activity, as for a notification event. */
-  private hasEnteredForeground = false;
+  /** Also false in a process that Android started without an activity, as for a notification event. */
+  private isInForeground = false;
   private automaticTracker: AutomaticTracker | null = null;
   private readonly watch: LocationWatch;
   private readonly backgroundService: BackgroundServiceController;
@@ -64,7 +64,7 @@ export class TrackingController {
   activateUser(userId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.userId !== userId) await this.restoreUser(userId);
-      if (this.hasEnteredForeground) await this.resumeTracking(userId);
+      if (this.isInForeground) await this.resumeTracking(userId);
     });
   }
 
@@ -85,10 +85,14 @@ export class TrackingController {
 
   /** Call when the user interface first appears and on each resume. No watch starts before that. */
   enterForeground(): Promise<void> {
-    this.hasEnteredForeground = true;
+    this.isInForeground = true;
     return this.mutex.runExclusive(async () => {
       if (this.userId) await this.resumeTracking(this.userId);
     });
+  }
+
+  leaveForeground(): void {
+    this.isInForeground = false;
   }
 
   /**
@@ -100,7 +104,11 @@ export class TrackingController {
       if (!this.userId) return;
       const permission = mode === 'auto' ? await this.requestBackgroundLocation() : null;
       const isAutomaticDenied = permission !== null && permission !== 'background';
-      await this.changeMode(this.userId, isAutomaticDenied ? 'manual' : mode);
+      const newMode = isAutomaticDenied ? 'manual' : mode;
+      if (newMode !== this.status.mode) {
+        await this.storeMode(this.userId, newMode);
+        await this.applyMode(this.userId, newMode);
+      }
       this.updateStatus({
         isAutomaticDenied,
         locationProblem: permission && findLocationProblem(permission),
@@ -210,12 +218,6 @@ export class TrackingController {
     return permission === 'foreground' ? permissions.requestBackgroundLocation() : permission;
   }
 
-  private async changeMode(userId: string, mode: TrackingMode): Promise<void> {
-    if (mode === this.status.mode) return;
-    await this.storeMode(userId, mode);
-    await this.applyMode(userId, mode);
-  }
-
   private storeMode(userId: string, mode: TrackingMode): Promise<void> {
     return this.services.storage.writeValue(buildUserKey(userId, MODE_KEY_NAME), mode);
   }
@@ -244,8 +246,9 @@ export class TrackingController {
       : null;
   }
 
-  /** Call in the foreground only, with location permission. */
+  /** Needs location permission. In the background this does nothing, and the next resume repeats it. */
   private startLocationUpdates(): void {
+    if (!this.isInForeground) return;
     this.watch.startWatch(this.automaticTracker?.accuracy ?? 'high');
     this.backgroundService.startService(this.automaticTracker ? 'auto' : 'manual');
   }

@@ -17,8 +17,7 @@ const MODE_OPTIONS: { value: TrackingMode; label: string }[] = [
 // Google Play requires a disclosure before the prompt that names location, the feature and use while closed.
 const AUTOMATIC_DISCLOSURE = [
   'Goodspoke collects your location to record your trail rides automatically, even when the app is closed or not in use. Only your path along the trail is uploaded.',
-  'This can drain your battery faster.',
-  'When your phone asks, allow location all the time.',
+  'Automatic tracking can drain your battery faster. To use it, allow location all the time when your phone asks.',
 ].join('\n\n');
 
 /** The mode switch with its dialog and banners, shared by the Dashboard and Settings. */

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/common/IconButton';
-import { Column, Row } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { TrailMap } from '../../components/map/TrailMap';
 import { GpsStatusBadge } from '../../components/tracking/GpsStatusBadge';
 import { LiveRideCard } from '../../components/tracking/LiveRideCard';
@@ -16,7 +16,7 @@ export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNo
   const styles = useStyles();
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
   const ride = useAppSelector((state) => state.tracking.ride);
   // An automatic ride ends without a summary.
   useEffect(() => {
@@ -33,7 +33,7 @@ export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNo
           pathPolylines={ride.completedPolylines}
           activePolyline={ride.activePolyline}
           position={ride.latestFix}
-          insets={{ top: paddingTop + MIN_TOUCH_SIZE, bottom: paddingBottom + panelHeight }}
+          insets={{ top: paddingTop + MIN_TOUCH_SIZE, bottom: paddingBottom + cardHeight }}
           colors={{ position: ride.latestFix?.isOnTrail ? colors.accent : colors.warning }}
         />
       </View>
@@ -48,10 +48,16 @@ export function LiveRideScreen({ navigation }: ScreenProps<'LiveRide'>): ReactNo
           <GpsStatusBadge fix={ride.latestFix} />
         </Row>
       </Row>
-      <Column gap="sm" onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={styles.panelContent}
+        alwaysBounceVertical={false}
+      >
         <TrackingBanners />
-        <LiveRideCard ride={ride} />
-      </Column>
+        <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
+          <LiveRideCard ride={ride} />
+        </View>
+      </ScrollView>
     </View>
   );
 }
@@ -63,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     backgroundColor: colors.background,
   },
+  panel: { flexGrow: 0, marginTop: SPACING.sm },
+  panelContent: { gap: SPACING.sm },
   topBar: { paddingRight: MIN_TOUCH_SIZE + SPACING.sm },
   backButton: {
     borderRadius: RADIUS.pill,
