@@ -13,6 +13,10 @@ export class FakeNetwork implements Connectivity {
 
   constructor(private readonly realFetch: PlatformServices['fetch']) {}
 
+  get isIdle(): boolean {
+    return this.runningRequests.size === 0;
+  }
+
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe {
     listener(this.isConnected);
     return this.changes.subscribe(listener);
@@ -37,7 +41,7 @@ export class FakeNetwork implements Connectivity {
     do {
       await Promise.allSettled(this.runningRequests);
       await new Promise((resolve) => setTimeout(resolve));
-    } while (this.runningRequests.size > 0);
+    } while (!this.isIdle);
   }
 
   /** React Native's `fetch` resolves only after the whole body has arrived. */

@@ -41,10 +41,11 @@ export class RideSimulator {
 
   /** Replays `points` from the current time, keeping their intervals. */
   async replayPoints(points: TrackPoint[]): Promise<void> {
-    const { clock, location, connectivity } = this.device;
+    const { clock, location, connectivity, permissions } = this.device;
     for (const [index, { t, accuracyM, ...point }] of points.entries()) {
       if (index % FIXES_PER_BATCH === 0) await connectivity.waitUntilIdle();
       clock.advanceTime(t - (points[index - 1]?.t ?? t));
+      if (['denied', 'services_disabled'].includes(permissions.locationAnswer)) continue;
       location.emitFix({
         ...point,
         timestampMs: clock.getTimeMs(),

@@ -1,10 +1,11 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toUkMoment } from '@goodspoke/core';
+import { DAY_MS, HOUR_MS, toUkMoment } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { TEST_LOGINS } from '../../protocol';
 import type { PhoneSimulator } from '../phone/PhoneSimulator';
 import { ActionButtons } from './ActionButtons';
 import { DeviceSettingsForm } from './DeviceSettingsForm';
 import { Inbox } from './Inbox';
+import { RideControls } from './RideControls';
 
 interface SimulatorPanelProps {
   simulator: PhoneSimulator;
@@ -12,7 +13,7 @@ interface SimulatorPanelProps {
 }
 
 export function SimulatorPanel({ simulator, relaunchApp }: SimulatorPanelProps): ReactNode {
-  const { clock, location, notifier, permissions, sharedTexts } = simulator.device;
+  const { clock, notifier, permissions, sharedTexts } = simulator.device;
   const notifications = [
     ...notifier.notifications,
     ...(notifier.serviceText ? [notifier.serviceText] : []),
@@ -36,33 +37,7 @@ export function SimulatorPanel({ simulator, relaunchApp }: SimulatorPanelProps):
       </section>
       <section>
         <h2>Rides</h2>
-        <p>
-          {location.accuracy
-            ? `GPS is on, at ${location.accuracy} accuracy.`
-            : 'GPS is off. Press Start ride on the phone first.'}
-        </p>
-        <ActionButtons
-          actions={{
-            ...Object.fromEntries(
-              [1, 2, 3, 4].map((km) => [
-                `${km} km`,
-                () => simulator.simulateRide({ distanceMeters: km * 1000 }),
-              ]),
-            ),
-            'Full lap': () => simulator.simulateLap(),
-            '5 km off the trail': () =>
-              simulator.simulateRide({
-                distanceMeters: 5000,
-                startMeters: 1000,
-                eastOffsetMeters: -500,
-              }),
-            '3 km at 25 m/s': () => simulator.simulateRide({ distanceMeters: 3000, speedMs: 25 }),
-            '1 km with weak GPS': () =>
-              simulator.simulateRide({ distanceMeters: 1000, accuracyM: 50 }),
-            'Stand still for 6 minutes': () => simulator.simulateStop(6 * MINUTE_MS),
-          }}
-          onGpxFile={(gpxText) => simulator.replayGpx(gpxText)}
-        />
+        <RideControls simulator={simulator} />
       </section>
       <section>
         <h2>Phone</h2>

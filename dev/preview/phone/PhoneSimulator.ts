@@ -6,6 +6,7 @@ import {
   measureLineMeters,
   type TrackPoint,
 } from '@goodspoke/core';
+import type { RootState } from '@goodspoke/mobile/src/store/rootReducer';
 import type { AppRuntime } from '@goodspoke/mobile/src/store/runtime';
 import { signOut, startSession } from '@goodspoke/mobile/src/store/sessionThunks';
 import { findLatestCode, type InboxMessage } from '../../protocol';
@@ -40,6 +41,10 @@ export class PhoneSimulator {
 
   getSettings(): DeviceSettings {
     return readDeviceSettings();
+  }
+
+  getTrackingState(): RootState['tracking'] {
+    return this.runtime.store.getState().tracking;
   }
 
   updateSettings(update: Partial<DeviceSettings>): void {
