@@ -42,6 +42,15 @@ async function launchProcess(api, device, simulator, { isHeadless = false } = {}
       device.clock.advanceTime(delayMs);
       return launchProcess(api, device, simulator, launchOptions);
     },
+    resumeApp: () => {
+      device.resumeEvents.emit();
+      return device.connectivity.waitUntilIdle();
+    },
+    advanceTime: async (durationMs) => {
+      await device.connectivity.waitUntilIdle();
+      device.clock.advanceTime(durationMs);
+      await device.connectivity.waitUntilIdle();
+    },
     signIn: async ({ authSubject: email }) => {
       await store.dispatch(
         startSession(
