@@ -18,6 +18,12 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE queued_deletions (journey_id TEXT PRIMARY KEY, user_id TEXT NOT NULL)',
     'CREATE TABLE trail (id INTEGER PRIMARY KEY CHECK (id = 1), trail_json TEXT NOT NULL)',
   ],
+  [
+    'CREATE TABLE guide_version (id INTEGER PRIMARY KEY CHECK (id = 1), version TEXT NOT NULL)',
+    `CREATE TABLE guide_entries (
+       entry_index INTEGER PRIMARY KEY, image_url TEXT, entry_json TEXT NOT NULL)`,
+    'CREATE TABLE guide_images (url TEXT PRIMARY KEY NOT NULL, data_uri TEXT NOT NULL)',
+  ],
 ];
 
 /** Applies each pending migration in one transaction with its version row. */
