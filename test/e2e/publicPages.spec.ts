@@ -49,6 +49,27 @@ test('Welcome opens the prize draw rules', async ({ phone }) => {
   await expect((await pageOpened).getByText('Apple and Google are not sponsors')).toBeVisible();
 });
 
+test('Settings shows the organiser’s address offline when no mail app opens', async ({
+  api,
+  phone,
+}) => {
+  await phone.signIn(await createTestUser(api));
+  await phone.openMoreItem('Settings');
+  await expect(phone.getByText('Island Cycling Team')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await phone.relaunchApp();
+  await phone.page.evaluate(() => {
+    window.simulator.device.linkOpener.openUrl = (url) => {
+      window.requestedUrl = url;
+      return Promise.reject(new Error(`no handler for url ${url}`));
+    };
+  });
+  await phone.openMoreItem('Settings');
+  await phone.pressButton(/^Contact the organiser/);
+  await expect(phone.page.getByText('hello@goodspoke.test')).toBeVisible();
+  expect(await phone.page.evaluate(() => window.requestedUrl)).toBe('mailto:hello@goodspoke.test');
+});
+
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
