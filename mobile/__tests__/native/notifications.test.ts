@@ -18,19 +18,13 @@ function createFixture(operatingSystem = 'android') {
     AndroidImportance: { LOW: 2, DEFAULT: 3 },
     AndroidStyle: { BIGTEXT: 1 },
   };
-  const appState = { currentState: 'active', addEventListener: jest.fn() };
   const clock = new FakeClock(0);
   return {
     notifee,
     clock,
     notifier: createNotifier(library, operatingSystem),
-    service: createBackgroundService({ library, appState, operatingSystem, clock }),
+    service: createBackgroundService(library, operatingSystem, clock),
     startRunner: () => notifee.registerForegroundService.mock.lastCall[0](),
-    setAppState: (state) => {
-      appState.currentState = state;
-      appState.addEventListener.mock.lastCall[1](state);
-      return flushPromises();
-    },
   };
 }
 
@@ -55,12 +49,11 @@ describe('notifier', () => {
 });
 
 describe('background service', () => {
-  test('keeps the runner pending across background text updates until stopService', async () => {
-    const { notifee, service, startRunner, setAppState } = createFixture();
+  test('keeps the runner pending across text updates until stopService', async () => {
+    const { notifee, service, startRunner } = createFixture();
     const onRunnerEnd = jest.fn();
     await service.startService(TEXT);
     startRunner().then(onRunnerEnd);
-    await setAppState('background');
     await service.startService({ ...TEXT, title: 'Recording' });
     expect(notifee.createChannel.mock.lastCall[0].importance).toBe(2);
     expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
@@ -89,21 +82,9 @@ describe('background service', () => {
     expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
   });
 
-  test('defers a background start until the app is active', async () => {
-    const { notifee, service, setAppState } = createFixture();
-    await setAppState('background');
-    await service.startService(TEXT);
-    expect(notifee.displayNotification).not.toHaveBeenCalled();
-    await setAppState('active');
-    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
-  });
-
-  test('stopService cancels a deferred start', async () => {
-    const { notifee, service, setAppState } = createFixture();
-    await setAppState('background');
-    await Promise.all([service.startService(TEXT), service.stopService()]);
-    await setAppState('active');
-    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  test('stopService does nothing before a start', async () => {
+    const { notifee, service } = createFixture();
+    await service.stopService();
     expect(notifee.stopForegroundService).not.toHaveBeenCalled();
   });
 

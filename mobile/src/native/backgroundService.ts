@@ -1,95 +1,59 @@
 import { SECOND_MS } from '@goodspoke/core';
 import type * as Notifee from '@notifee/react-native';
-import type { AppState, PlatformOSType } from 'react-native';
-import type {
-  BackgroundService,
-  DeviceClock,
-  NotificationText,
-} from '../platform/PlatformServices';
+import type { PlatformOSType } from 'react-native';
+import type { BackgroundService, DeviceClock } from '../platform/PlatformServices';
 import { Mutex } from '../utils/Mutex';
 import { buildAndroidNotification } from './notifier';
 
 // stopForegroundService resolves before the service stops, and a start that races it crashes.
 const MIN_RESTART_DELAY_MS = SECOND_MS;
 
-interface ServiceDependencies {
-  library: typeof Notifee;
-  appState: typeof AppState;
-  operatingSystem: PlatformOSType;
-  clock: DeviceClock;
-}
+/** An Android foreground service. iOS needs none: the location watch keeps the app running. */
+export function createBackgroundService(
+  library: typeof Notifee,
+  operatingSystem: PlatformOSType,
+  clock: DeviceClock,
+): BackgroundService {
+  if (operatingSystem !== 'android')
+    return { startService: () => Promise.resolve(), stopService: () => Promise.resolve() };
 
-class AndroidForegroundService implements BackgroundService {
-  private readonly mutex = new Mutex();
-  private isStarted = false;
-  private deferredText: NotificationText | null = null;
-  private restartDelay = Promise.resolve();
-  /** Timers run in the background only while this promise is pending. */
-  private runner: Promise<void> | null = null;
-  private resolveRunner?: () => void;
+  const notifee = library.default;
+  const mutex = new Mutex();
+  let restartDelay = Promise.resolve();
+  let runner: Promise<void> | null = null;
+  let resolveRunner: (() => void) | undefined;
+  // Background timers run only while `runner` is pending. Notifee can request it after stopService.
+  notifee.registerForegroundService(() => runner ?? Promise.resolve());
 
-  constructor(private readonly dependencies: ServiceDependencies) {
-    const { library, appState } = dependencies;
-    // Notifee can request the runner after stopService.
-    library.default.registerForegroundService(() => this.runner ?? Promise.resolve());
-    appState.addEventListener('change', () => {
-      this.mutex
-        .runExclusive(() => this.displayDeferredText())
-        .catch((error: unknown) => console.error('Deferred startService failed', error));
-    });
-  }
-
-  startService(text: NotificationText): Promise<void> {
-    return this.mutex.runExclusive(() => {
-      this.deferredText = text;
-      return this.displayDeferredText();
-    });
-  }
-
-  stopService(): Promise<void> {
-    const { library, clock } = this.dependencies;
-    return this.mutex.runExclusive(async () => {
-      this.deferredText = null;
-      if (!this.isStarted) return;
-      this.resolveRunner?.();
-      this.runner = null;
-      await library.default.stopForegroundService();
-      this.isStarted = false;
-      this.restartDelay = new Promise((resolve) => clock.setTimeout(resolve, MIN_RESTART_DELAY_MS));
-    });
-  }
-
-  private async displayDeferredText(): Promise<void> {
-    const { library, appState } = this.dependencies;
-    // A start from the background throws in native code, and a notification event can launch the
-    // app there.
-    if (!this.deferredText || (!this.isStarted && appState.currentState === 'background')) return;
-    await this.restartDelay;
-    const channelId = await library.default.createChannel({
-      id: 'tracking',
-      name: 'Ride tracking',
-      importance: library.AndroidImportance.LOW,
-      badge: false,
-      vibration: false,
-    });
-    this.runner ??= new Promise((resolve) => (this.resolveRunner = resolve));
-    await library.default.displayNotification(
-      buildAndroidNotification('tracking', this.deferredText, {
-        channelId,
-        asForegroundService: true,
-        ongoing: true,
-        autoCancel: false,
-        onlyAlertOnce: true,
+  return {
+    startService: (text) =>
+      mutex.runExclusive(async () => {
+        await restartDelay;
+        const channelId = await notifee.createChannel({
+          id: 'tracking',
+          name: 'Ride tracking',
+          importance: library.AndroidImportance.LOW,
+          badge: false,
+          vibration: false,
+        });
+        runner ??= new Promise((resolve) => (resolveRunner = resolve));
+        await notifee.displayNotification(
+          buildAndroidNotification('tracking', text, {
+            channelId,
+            asForegroundService: true,
+            ongoing: true,
+            autoCancel: false,
+            onlyAlertOnce: true,
+          }),
+        );
       }),
-    );
-    this.isStarted = true;
-    this.deferredText = null;
-  }
-}
-
-/** iOS needs no service: the location watch keeps the app running. */
-export function createBackgroundService(dependencies: ServiceDependencies): BackgroundService {
-  return dependencies.operatingSystem === 'android'
-    ? new AndroidForegroundService(dependencies)
-    : { startService: () => Promise.resolve(), stopService: () => Promise.resolve() };
+    stopService: () =>
+      mutex.runExclusive(async () => {
+        if (!runner) return;
+        resolveRunner?.();
+        runner = null;
+        await notifee.stopForegroundService();
+        restartDelay = new Promise((resolve) => clock.setTimeout(resolve, MIN_RESTART_DELAY_MS));
+      }),
+  };
 }

@@ -38,12 +38,7 @@ export function createNativePlatform(): PlatformServices {
       operatingSystem: Platform.OS,
       clock,
     }),
-    backgroundService: createBackgroundService({
-      library: Notifee,
-      appState: AppState,
-      operatingSystem: Platform.OS,
-      clock,
-    }),
+    backgroundService: createBackgroundService(Notifee, Platform.OS, clock),
     permissions: createPermissions({
       library: PermissionsLibrary,
       geolocation: Geolocation,
