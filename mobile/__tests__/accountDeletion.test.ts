@@ -1,8 +1,9 @@
 import { startApiForEachTest } from '../../test/contract/describeContract';
 import { createFakeApi, dropResponse } from '../../test/fakeApi/createFakeApi';
 import { createTestUser } from '../../test/support/testUsers';
+import { waitUntil } from '../../test/support/waitUntil';
 import { deleteAccount } from '../src/store/accountThunks';
-import { launchSignedInApp } from './support/testApp';
+import { launchSignedInApp, launchTestApp } from './support/testApp';
 
 const api = startApiForEachTest(createFakeApi);
 
@@ -55,6 +56,18 @@ test('erases local data when the DELETE response is lost', async () => {
   };
   await app.store.dispatch(deleteAccount());
   await expectAccountErased(app, user);
+});
+
+test('erases local data at the next launch if the app did not see the deletion', async () => {
+  const { app, user } = await launchSignedInApp(api);
+  await app.recordAndSaveRide(1);
+  await app.device.connectivity.waitUntilIdle();
+  await user.delete('/me').expect(204);
+
+  const { database, storage, secureStorage } = app.device;
+  const relaunchedApp = await launchTestApp(api, { database, storage });
+  await waitUntil(async () => (await secureStorage.readSecret()) === null);
+  await expectAccountErased(relaunchedApp, user);
 });
 
 test.each([

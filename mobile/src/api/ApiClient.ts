@@ -20,6 +20,8 @@ function isUnauthorized(error: unknown): boolean {
 export class ApiClient {
   /** Emits the id of a user who has to sign in again. */
   readonly sessionExpiries = new Emitter<string>();
+  /** Emits the id of a user whose account no longer exists on the server. */
+  readonly accountDeletions = new Emitter<string>();
   private readonly runningRefreshes = new Map<StoredTokens, Promise<void>>();
 
   constructor(
@@ -119,7 +121,10 @@ export class ApiClient {
       body: { refreshToken: tokens.refreshToken },
       schema: tokenPairSchema,
     }).catch((error: unknown) => {
-      if (isUnauthorized(error)) return null;
+      // A deleted account's tokens remain until sign-out, so that an interrupted erasure repeats.
+      if (toRequestFailure(error).code === 'account_deleted')
+        this.accountDeletions.emit(tokens.userId);
+      else if (isUnauthorized(error)) return null;
       throw error;
     });
     await this.tokenStore.replaceTokens(tokens, tokenPair, requestedAtMs);

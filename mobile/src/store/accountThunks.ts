@@ -4,8 +4,9 @@ import type { AppThunk } from './rootReducer';
 import { signOut } from './sessionThunks';
 
 /** Erases the signed-in user's data from this device and signs out. */
-function eraseLocalAccount(userId: string): AppThunk {
-  return async (dispatch, _getState, { tracking, uploadQueue, journeys, recordings, storage }) => {
+export function eraseLocalAccount(userId: string): AppThunk {
+  return async (dispatch, getState, { tracking, uploadQueue, journeys, recordings, storage }) => {
+    if (getState().session.user?.id !== userId) return;
     // A ride in progress and an upload in flight both write a journey when they end.
     await tracking.deactivateUser();
     uploadQueue.setUser(null);
@@ -24,16 +25,14 @@ export function deleteAccount(): AppThunk {
     const userId = getState().session.user?.id;
     if (!userId) throw createSignedOutError();
     const sendDeletion = (): Promise<void> =>
-      apiClient.requestJson(userId, { method: 'DELETE', path: '/me' });
-    try {
-      await sendDeletion();
-    } catch (error) {
-      if (toRequestFailure(error).code !== 'unreachable') throw error;
-      // If only the response was lost, the account no longer exists and the retry returns 401.
-      await sendDeletion().catch((retryError: unknown) => {
-        if (toRequestFailure(retryError).status !== 401) throw retryError;
+      apiClient.requestJson(userId, { method: 'DELETE', path: '/me' }).catch((error: unknown) => {
+        if (toRequestFailure(error).code !== 'account_deleted') throw error;
       });
-    }
+    await sendDeletion().catch((error: unknown) => {
+      if (toRequestFailure(error).code !== 'unreachable') throw error;
+      // The retry shows whether only the response was lost.
+      return sendDeletion();
+    });
     await dispatch(eraseLocalAccount(userId));
   };
 }

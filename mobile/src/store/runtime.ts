@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { eraseLocalAccount } from './accountThunks';
 import { baseApi, SERVER_TAGS } from './endpoints/baseApi';
 import { addGuideListeners } from './listeners/guide';
 import { addNotificationPermissionListener } from './listeners/notificationPermission';
@@ -63,6 +64,11 @@ function forwardEvents(store: AppStore, services: AppServices): void {
   });
   services.trailCache.changes.subscribe((trail) => dispatch(trailChanged(trail)));
   services.apiClient.sessionExpiries.subscribe((userId) => dispatch(sessionExpired(userId)));
+  services.apiClient.accountDeletions.subscribe((userId) => {
+    dispatch(eraseLocalAccount(userId)).catch((error: unknown) =>
+      console.error('eraseLocalAccount failed', error),
+    );
+  });
   services.journeys.changes.subscribe(() =>
     dispatch(baseApi.util.invalidateTags(['LocalJourneys'])),
   );

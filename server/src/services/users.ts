@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { toIsoString, type User, type UserUpdate } from '@goodspoke/core';
 import type { Repositories } from '../db/repositories';
 import type { Dependencies } from '../dependencies';
-import { createUnauthorizedError } from '../errors';
+import { ApiError } from '../errors';
 
+/** When a token refresh returns this code, the app erases the user's local data. */
 function throwAccountDeleted(): never {
-  throw createUnauthorizedError('the authenticated account was deleted');
+  throw new ApiError(401, {
+    code: 'account_deleted',
+    message: 'the authenticated account was deleted',
+    userMessage: 'This account has been deleted.',
+  });
 }
 
 /** Takes the first lock of every transaction that changes the authenticated user's data. */
