@@ -50,7 +50,7 @@ function assertAxisOrder(line: Coordinate[]): void {
 }
 
 /** Each line becomes one segment; separate lines are never joined. */
-export function buildTrail(lines: Coordinate[][]): Trail {
+function buildTrail(lines: Coordinate[][]): Trail {
   if (lines.length === 0)
     throw new OperatorError(
       'File has no line: expected a track, route or LineString with 2 or more distinct points',

@@ -35,7 +35,7 @@ function assertDomFitsHeap(text: string): void {
   const availableBytes = getHeapStatistics().total_available_size;
   if (requiredBytes > availableBytes) {
     throw new OperatorError(
-      `xmlElementCount ${elementCount} needs up to ${Math.ceil(requiredBytes / MEGABYTE)} MB of heap and ${Math.floor(availableBytes / MEGABYTE)} MB is available; export without elevation and sensor data, or raise --max-old-space-size`,
+      `xmlElementCount ${elementCount} with xmlAttributeCount ${attributeCount} needs up to ${Math.ceil(requiredBytes / MEGABYTE)} MB of heap and ${Math.floor(availableBytes / MEGABYTE)} MB is available; export without elevation and sensor data, or raise --max-old-space-size`,
     );
   }
 }

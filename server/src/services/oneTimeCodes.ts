@@ -30,7 +30,7 @@ const CODE_MAIL_TEXT = {
 /** A code is valid only for the purpose that it was sent for. */
 type CodePurpose = keyof typeof CODE_MAIL_TEXT;
 
-/** Replaces the address's code and e-mails the new one, whether or not an account exists. */
+/** E-mails a code that replaces the address's previous one, whether or not an account exists. */
 export async function sendOneTimeCode(
   dependencies: Dependencies,
   purpose: CodePurpose,
@@ -42,15 +42,6 @@ export async function sendOneTimeCode(
   await consumeRateLimit(dependencies, 'codeRequestsPerAddress', email);
 
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
-  const nowMs = clock.getTimeMs();
-  await database.oneTimeCodes.deleteExpired(toIsoString(nowMs));
-  await database.oneTimeCodes.upsertCode({
-    subjectHash: computeKeyedHash(config, purpose, email),
-    codeHash: computeKeyedHash(config, purpose, email, code),
-    attemptCount: 0,
-    expiresAt: toIsoString(nowMs + CODE_LIFETIME_MINUTES * MINUTE_MS),
-  });
-
   const { subject, heading, instruction } = CODE_MAIL_TEXT[purpose];
   const paragraphs = [
     `${instruction} It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
@@ -71,6 +62,16 @@ export async function sendOneTimeCode(
     await refundRateLimit(dependencies, 'codeRequestsPerAddress', email);
     throw error;
   }
+
+  // Stored after sending, so that a failed resend leaves the delivered code valid.
+  const nowMs = clock.getTimeMs();
+  await database.oneTimeCodes.deleteExpired(toIsoString(nowMs));
+  await database.oneTimeCodes.upsertCode({
+    subjectHash: computeKeyedHash(config, purpose, email),
+    codeHash: computeKeyedHash(config, purpose, email, code),
+    attemptCount: 0,
+    expiresAt: toIsoString(nowMs + CODE_LIFETIME_MINUTES * MINUTE_MS),
+  });
 }
 
 /** Consumes the code, or throws a 401 error. */
