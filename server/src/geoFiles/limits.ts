@@ -4,10 +4,9 @@ export const GEO_FILE_LIMITS = {
   pointCount: 100_000,
   lengthKm: 1000,
   nestingDepth: 50,
-  // These bound the parsers' time and memory, so they are checked before parsing.
+  // These bound the parsers' time and memory.
   xmlElementCount: 500_000,
-  xmlAttributeCount: 1_000_000,
-  xmlTabAndNewlineCount: 4_000_000,
+  xmlEntityErrorCount: 100_000,
   jsonValueCount: 2_000_000,
 };
 

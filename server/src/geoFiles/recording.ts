@@ -1,24 +1,24 @@
 import type { TrackPoint } from '@goodspoke/core';
-import type { Element } from '@xmldom/xmldom';
 import { z } from 'zod';
 import { OperatorError } from '../errors';
 import { parseGpxCoordinate } from './gpxShapes';
-import { createValueError, listElements, parseXml } from './xml';
+import { createValueError, listElements, parseXml, type XmlElement } from './xml';
 
 const DEFAULT_ACCURACY_METERS = 8;
+const ELEMENT_NAMES = ['trkseg', 'trkpt', 'time', 'speed', 'accuracy', 'accuracy_horizontal'];
 
-function getChildText(element: Element, localName: string): string {
-  return listElements(element, localName)[0]?.textContent?.trim() ?? '';
+function getChildText(element: XmlElement, localName: string): string {
+  return listElements(element, localName)[0]?.text.trim() ?? '';
 }
 
 /** Returns 0 if the child is absent or empty. */
-function parseChildNumber(element: Element, localName: string): number {
+function parseChildNumber(element: XmlElement, localName: string): number {
   const text = getChildText(element, localName);
   if (Number.isFinite(Number(text))) return Number(text);
   throw createValueError(element, localName, text, 'a number, such as 4.5');
 }
 
-function parseTimeMs(element: Element, time: string): number {
+function parseTimeMs(element: XmlElement, time: string): number {
   // GPX times are UTC; Date.parse would read one without an offset as local time.
   const timeMs = Date.parse(/(Z|[+-]\d\d:?\d\d)$/i.test(time) ? time : `${time}Z`);
   // Date.parse also accepts 30 February, and reads 01/02/2027 month first.
@@ -27,7 +27,7 @@ function parseTimeMs(element: Element, time: string): number {
 }
 
 /** Skips points without a time, which belong to a planned track. */
-function parseTrackPoints(segment: Element): TrackPoint[] {
+function parseTrackPoints(segment: XmlElement): TrackPoint[] {
   return listElements(segment, 'trkpt').flatMap((element) => {
     const time = getChildText(element, 'time');
     if (!time) return [];
@@ -45,7 +45,7 @@ function parseTrackPoints(segment: Element): TrackPoint[] {
 
 /** Reads a GPX recording's timed points, with its segments in time order. */
 export function parseRecording(gpxText: string): [TrackPoint, ...TrackPoint[]] {
-  const [firstPoint, ...otherPoints] = listElements(parseXml(gpxText), 'trkseg')
+  const [firstPoint, ...otherPoints] = listElements(parseXml(gpxText, ELEMENT_NAMES), 'trkseg')
     .map(parseTrackPoints)
     .sort((left, right) => (left[0]?.t ?? 0) - (right[0]?.t ?? 0))
     .flat();

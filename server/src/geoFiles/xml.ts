@@ -1,81 +1,93 @@
-import { getHeapStatistics } from 'node:v8';
 import { type Coordinate, isValidCoordinate } from '@goodspoke/core';
-import { type Document, DOMParser, type Element, type ParseError } from '@xmldom/xmldom';
+import sax, { type Tag } from 'sax';
 import { OperatorError } from '../errors';
-import { assertMatchCountWithinLimit, assertWithinLimit } from './limits';
+import { assertWithinLimit } from './limits';
 
 const MAX_QUOTED_TEXT_LENGTH = 120;
-const MEGABYTE = 1024 * 1024;
-// Upper bounds for xmldom's nodes. An element's includes two text nodes.
-const ELEMENT_HEAP_BYTES = 1600;
-const ATTRIBUTE_HEAP_BYTES = 400;
-/** Garbage collection slows parsing severalfold in a nearly full heap. */
-const HEAP_MARGIN_FACTOR = 2;
+/** sax bounds its buffers only between writes. */
+const CHUNK_LENGTH = 1024 * 1024;
 
-// CDATA and comments, which are skipped; end tags; start tags; attributes and entity references.
-const MARKUP_PATTERN = /<!\[CDATA\[.*?(?:\]\]>|$)|<!--.*?(?:-->|$)|(<\/|\/>|\?>)|(<(?!!))|([=&])/gs;
-// Names and descriptions often hold a bare "&" or non-UTF-8 bytes, which affect no coordinate.
-const HARMLESS_ERROR_PATTERN = /^(entity|Unicode replacement character)/i;
+export interface XmlElement {
+  /** Without its namespace prefix. */
+  localName: string;
+  parentName: string;
+  lineNumber: number;
+  attributes: Tag['attributes'];
+  text: string;
+  children: XmlElement[];
+}
 
-/** Heap exhaustion cannot be caught, so this estimates the DOM's size before it is built. */
-function assertDomFitsHeap(text: string): void {
-  assertMatchCountWithinLimit('xmlTabAndNewlineCount', text, /[\t\n\r\u0085\u2028\u2029]/g);
-  let depth = 0;
+/** Builds a tree of only the elements named in `localNames`, so sensor data costs no memory. */
+export function parseXml(xmlText: string, localNames: readonly string[]): XmlElement {
+  const root: XmlElement = {
+    localName: '',
+    parentName: '',
+    lineNumber: 1,
+    attributes: {},
+    text: '',
+    children: [],
+  };
+  const ancestors: XmlElement[] = [];
+  let current = root;
   let elementCount = 0;
-  let attributeCount = 0;
-  for (const [, endTag, startTag, attribute] of text.matchAll(MARKUP_PATTERN)) {
-    if (startTag) assertWithinLimit('nestingDepth', ++depth);
-    if (endTag) depth--;
-    else if (attribute) assertWithinLimit('xmlAttributeCount', ++attributeCount);
-    else assertWithinLimit('xmlElementCount', ++elementCount);
-  }
-  const requiredBytes =
-    HEAP_MARGIN_FACTOR *
-    (elementCount * ELEMENT_HEAP_BYTES + attributeCount * ATTRIBUTE_HEAP_BYTES);
-  const availableBytes = getHeapStatistics().total_available_size;
-  if (requiredBytes > availableBytes) {
-    throw new OperatorError(
-      `xmlElementCount ${elementCount} with xmlAttributeCount ${attributeCount} needs up to ${Math.ceil(requiredBytes / MEGABYTE)} MB of heap and ${Math.floor(availableBytes / MEGABYTE)} MB is available; export without elevation and sensor data, or raise --max-old-space-size`,
-    );
-  }
-}
+  let entityErrorCount = 0;
 
-/** Throws on malformed markup, from which xmldom would recover by dropping elements. */
-export function parseXml(text: string): Document {
-  assertDomFitsHeap(text);
-  let problem: string | undefined;
-  const parser = new DOMParser({
-    onError: (_level, message) => {
-      if (HARMLESS_ERROR_PATTERN.test(message)) return;
-      problem ??= message;
-      throw new Error(message);
-    },
-  });
-  try {
-    return parser.parseFromString(text.trim(), 'text/xml');
-  } catch (error) {
-    const { message, locator } = error as Omit<ParseError, 'locator'> & {
-      locator?: { lineNumber: number };
+  const parser = sax.parser(true);
+  parser.onopentag = ({ name, attributes }): void => {
+    assertWithinLimit('nestingDepth', ancestors.push(current));
+    const localName = name.slice(name.indexOf(':') + 1);
+    if (!localNames.includes(localName)) return;
+    assertWithinLimit('xmlElementCount', ++elementCount);
+    const element: XmlElement = {
+      localName,
+      parentName: current.localName,
+      lineNumber: parser.line + 1,
+      // sax appends one character at a time; V8 keeps 32 bytes per append until a string is copied.
+      attributes: structuredClone(attributes) as Tag['attributes'],
+      text: '',
+      children: [],
     };
-    throw new OperatorError(
-      `File is not well-formed UTF-8 XML near line ${locator?.lineNumber || 1}: ${(problem ?? message).slice(0, MAX_QUOTED_TEXT_LENGTH)}`,
-    );
-  }
+    current.children.push(element);
+    current = element;
+  };
+  parser.onclosetag = (): void => {
+    current = ancestors.pop() ?? root;
+  };
+  parser.ontext = parser.oncdata = (text): void => {
+    current.text += structuredClone(text);
+  };
+  parser.onerror = ({ message }): void => {
+    if (!/entity/i.test(message)) {
+      throw new OperatorError(
+        `File is not well-formed UTF-8 XML near line ${parser.line + 1}: ${message.split('\n', 1)[0]?.slice(0, MAX_QUOTED_TEXT_LENGTH)}`,
+      );
+    }
+    // Names and descriptions often hold a bare "&", which affects no coordinate.
+    assertWithinLimit('xmlEntityErrorCount', ++entityErrorCount);
+    parser.resume();
+  };
+  for (let offset = 0; offset < xmlText.length; offset += CHUNK_LENGTH)
+    parser.write(xmlText.slice(offset, offset + CHUNK_LENGTH));
+  parser.close();
+  return root;
 }
 
-/** Lists descendants in document order, whatever their namespace prefix. */
-export function listElements(parent: Document | Element, localName: string): Element[] {
-  return [...parent.getElementsByTagNameNS('*', localName)];
+/** Lists the descendants named in `localNames`, in document order. */
+export function listElements(parent: XmlElement, ...localNames: string[]): XmlElement[] {
+  return parent.children.flatMap((child) => [
+    ...(localNames.includes(child.localName) ? [child] : []),
+    ...listElements(child, ...localNames),
+  ]);
 }
 
 export function createValueError(
-  element: Element,
+  element: XmlElement,
   name: string,
   value: string,
   expectedForm: string,
 ): OperatorError {
   return new OperatorError(
-    `<${element.tagName}> on line ${element.lineNumber} has invalid ${name} ${JSON.stringify(value.slice(0, MAX_QUOTED_TEXT_LENGTH))}; expected ${expectedForm}`,
+    `<${element.localName}> on line ${element.lineNumber} has invalid ${name} ${JSON.stringify(value.slice(0, MAX_QUOTED_TEXT_LENGTH))}; expected ${expectedForm}`,
   );
 }
 
