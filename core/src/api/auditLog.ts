@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, monthSchema, timestampSchema } from './fields';
+import { guideSectionSchema } from './guide';
 import { drawKindSchema } from './prizes';
 
 export const AUDIT_LOG_PAGE_SIZE = 50;
@@ -41,7 +42,7 @@ const auditEventSchema = z.discriminatedUnion('action', [
   createEventSchema('guide_entry_created', GUIDE_ENTRY_DETAILS),
   createEventSchema('guide_entry_updated', GUIDE_ENTRY_DETAILS),
   createEventSchema('guide_entry_deleted', GUIDE_ENTRY_DETAILS),
-  createEventSchema('guide_reordered', { section: z.enum(['route', 'wildlife', 'history']) }),
+  createEventSchema('guide_reordered', { section: guideSectionSchema }),
   createEventSchema('image_uploaded', { imageId: z.string() }),
   createEventSchema('journey_rejected', { journeyDate: z.iso.date(), trailKm: z.number() }),
   createEventSchema('user_renamed', {}),

@@ -21,7 +21,7 @@ const imageUrlSchema = z
   .regex(new RegExp(`^${IMAGE_URL_PREFIX}[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`));
 
 export const GUIDE_SECTIONS = ['route', 'wildlife', 'history'] as const;
-const guideSectionSchema = z.enum(GUIDE_SECTIONS);
+export const guideSectionSchema = z.enum(GUIDE_SECTIONS);
 export type GuideSection = z.infer<typeof guideSectionSchema>;
 
 export const guideEntrySchema = z.object({
