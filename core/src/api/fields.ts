@@ -18,7 +18,8 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
-  .pipe(z.email(EMAIL_MESSAGE));
+  .pipe(z.email(EMAIL_MESSAGE))
+  .meta({ format: 'email' });
 
 interface TextOptions {
   /** The subject of the messages, such as "Your name". */
@@ -61,7 +62,8 @@ export function createTextSchema({
     .refine((text) => [...text].length <= maxLength, {
       error: `${label} can have up to ${maxLength.toLocaleString('en-GB')} characters.`,
       params: { maxLength },
-    });
+    })
+    .meta({ minLength, maxLength });
 }
 
 /** Parses `72,5`, `5,000` or `0.10`. Returns NaN for anything else. */
@@ -92,5 +94,6 @@ export function createNumberSchema({
         ? value
         : parseTypedNumber(value.normalize('NFKC').replace(unitPattern, '').trim()),
     )
-    .pipe(z.number(message).min(min, message).max(max, message));
+    .pipe(z.number(message).min(min, message).max(max, message))
+    .meta({ minimum: min, maximum: max });
 }

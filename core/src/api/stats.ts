@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { monthSchema } from './fields';
 
-const statsTotalSchema = z.object({
+export const statsTotalSchema = z.object({
   km: z.number(),
   moneySavedGbp: z.number(),
   co2SavedKg: z.number(),

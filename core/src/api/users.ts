@@ -31,7 +31,8 @@ const optionalWeightSchema = z
       unitPattern: /kgs?$/i,
       message: WEIGHT_MESSAGE,
     }).nullable(),
-  );
+  )
+  .meta({ minimum: MIN_WEIGHT_KG, maximum: MAX_WEIGHT_KG });
 
 export const userSchema = z.object({
   id: idSchema,

@@ -6,7 +6,7 @@ import { getAuthenticatedUser } from '../middleware/authentication';
 import { getLeaderboardPage } from '../services/leaderboards';
 import { createCursorSchema, parseInput } from './input';
 
-const leaderboardQuerySchema = z.object({
+export const leaderboardQuerySchema = z.object({
   scope: leaderboardFilterSchema.shape.scope.default('user'),
   period: leaderboardFilterSchema.shape.period.default('month'),
   cursor: createCursorSchema(z.object({ meters: z.int().positive(), refId: idSchema })),

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { listAuditEntries } from '../../services/auditLog';
 import { createCursorSchema, parseInput } from '../input';
 
-const auditLogQuerySchema = z.object({ cursor: createCursorSchema(z.int()) });
+export const auditLogQuerySchema = z.object({ cursor: createCursorSchema(z.int()) });
 
 export function createAdminAuditLogRouter(dependencies: Dependencies): Router {
   return Router().get('/audit-log', async (request, response) => {

@@ -24,7 +24,7 @@ import {
 import { createCursorSchema, parseIdParameter, parseInput } from '../input';
 import { journeyListQuerySchema } from '../journeys';
 
-const searchOptionsSchema = z.object({
+export const searchOptionsSchema = z.object({
   query: searchQuerySchema.default(''),
   cursor: createCursorSchema(
     z.object({

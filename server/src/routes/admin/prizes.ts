@@ -6,7 +6,7 @@ import { getAuthenticatedUser } from '../../middleware/authentication';
 import { createPrize, deletePrize, listPrizes, updatePrize } from '../../services/prizes';
 import { parseIdParameter, parseInput } from '../input';
 
-const prizeListQuerySchema = z.object({ month: monthSchema.optional() });
+export const prizeListQuerySchema = z.object({ month: monthSchema.optional() });
 
 export function createAdminPrizesRouter(dependencies: Dependencies): Router {
   const { database, clock } = dependencies;
