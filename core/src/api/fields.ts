@@ -6,7 +6,8 @@ const MAX_EMAIL_LENGTH = 254;
 const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
-const DECIMAL_NUMBER_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+// Three or more digits after a comma, as in `5,0000`, may be a misplaced thousands separator.
+const DECIMAL_NUMBER_PATTERN = /^-?(\d+(\.\d*|,\d{0,2})?|0?[.,]\d+)$/;
 
 export const idSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
@@ -66,10 +67,10 @@ export function createTextSchema({
     .meta({ minLength, maxLength });
 }
 
-/** Parses `72,5`, `5,000` or `0.10`. Returns NaN for anything else. */
-function parseTypedNumber(text: string): number {
+/** Parses `72,5`, `5,000` or `0.10`. Returns any other `text` unchanged, for the error to name. */
+function parseTypedNumber(text: string): number | string {
   if (GROUPED_NUMBER_PATTERN.test(text)) return Number(text.replace(/[, ]/g, ''));
-  return DECIMAL_NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return DECIMAL_NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : text;
 }
 
 interface NumberOptions {

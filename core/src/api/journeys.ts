@@ -9,10 +9,13 @@ const MAX_CLAIMED_KM = 10_000;
 const journeySourceSchema = z.enum(['manual', 'auto']);
 export type JourneySource = z.infer<typeof journeySourceSchema>;
 
-const journeyTimeSchema = timestampSchema.regex(
-  /^(19[7-9]\d|2\d{3})-/,
-  "This ride's date is wrong. Check the date on your phone.",
-);
+const journeyTimeSchema = z
+  .union([timestampSchema, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })])
+  .refine((time) => /^(19[7-9]\d|2\d{3})-/.test(time), {
+    error: "This ride's date is wrong. Check the date on your phone.",
+    params: { minYear: 1970, maxYear: 2999 },
+  })
+  .meta({ type: 'string', format: 'date-time' });
 
 export const journeyUploadSchema = z
   .object({

@@ -18,6 +18,11 @@ function describeValue(value: unknown): string {
   }).slice(0, MAX_REPORTED_VALUE_LENGTH);
 }
 
+function describeConstraint({ path, input, message, ...constraint }: z.core.$ZodIssue): string {
+  const firstAlternative = constraint.code === 'invalid_union' && constraint.errors[0]?.[0];
+  return firstAlternative ? describeConstraint(firstAlternative) : describeValue(constraint);
+}
+
 /** Returns the parsed value, or throws a 400 error. A schema's own messages become `userMessage`. */
 export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value, {
@@ -25,11 +30,11 @@ export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): O
     error: () => INVALID_REQUEST_USER_MESSAGE,
   });
   if (result.success) return result.data;
-  const { path, input, message, ...constraint } = result.error.issues[0] as z.core.$ZodIssue;
+  const issue = result.error.issues[0] as z.core.$ZodIssue;
   throw new ApiError(400, {
     code: 'invalid_input',
-    message: `${path.join('.') || 'body'} ${describeValue(input)} violates ${describeValue(constraint)}`,
-    userMessage: message,
+    message: `${issue.path.join('.') || 'body'} ${describeValue(issue.input)} violates ${describeConstraint(issue)}`,
+    userMessage: issue.message,
   });
 }
 
