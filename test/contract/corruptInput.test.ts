@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
 import { OPERATIONS } from '@goodspoke/server/src/openApi/document';
 import fc from 'fast-check';
@@ -10,7 +11,7 @@ import {
   headCorruption,
 } from './corruptions';
 import { encodeRequest, expectDocumentedResponse, ROUTES, sendRequest } from './routeRequests';
-import { prepareValidRequest } from './validRequests';
+import { encodeCursor, prepareValidRequest } from './validRequests';
 
 // For a longer search: FUZZ_SEED=2 FUZZ_RUN_COUNT=200 npx jest corruptInput --testTimeout 600000
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
@@ -101,3 +102,14 @@ test.each(ROUTES)(
     await expectExactTotals(api.pool);
   },
 );
+
+test.each([
+  ['GET /journeys', { startedAt: '0000-01-01T00:00:00.000Z', id: randomUUID() }],
+  ['GET /leaderboard', { meters: 2 ** 63, refId: randomUUID() }],
+  ['GET /admin/users', { isInfixMatch: false, searchText: '\0', id: randomUUID() }],
+  ['GET /admin/audit-log', 2 ** 63],
+])('%s returns 400 for a cursor that PostgreSQL would reject', async (route, sortKey) => {
+  const { user } = await prepareValidRequest(api, route);
+  const request = encodeRequest(api, route, { user, query: { cursor: encodeCursor(sortKey) } });
+  expect((await sendRequest(request)).status).toBe(400);
+});

@@ -12,7 +12,7 @@ export const challengeInputSchema = z.object({
     min: 1,
     max: 10_000_000,
     unitPattern: /kms?$/i,
-    message: 'Enter a target between 1 and 10,000,000 kilometres.',
+    message: 'Enter a target between 1 and 10,000,000 kilometres, like 5,000.',
   }),
   charityName: createTextSchema({ label: "The charity's name", minLength: 2, maxLength: 80 }),
   charityBlurb: createTextSchema({
