@@ -56,7 +56,7 @@ test('stored totals are shown offline after a relaunch, until their month ends',
 
   await waitUntilIdle(app);
   act(() => api.clock.advanceTime(MINUTE_MS));
-  await screen.findByText("You're offline");
+  await screen.findByText('You’re offline');
   expect(screen.queryByTestId(/leaderboards-(list|pinned)-row/)).toBeNull();
   await pressControl('radio', 'All time');
   await expectText('leaderboards-list-row', /2\.49 mi/);
@@ -64,7 +64,7 @@ test('stored totals are shown offline after a relaunch, until their month ends',
   await expectText('stats-month-card', 'This monthNot updated yet');
   await expectText('stats-all-time-distance-text', '2.5 mi');
   await pressControl('tab', 'Dashboard');
-  await expectText('dashboard-placeholder-card', /You're offline/);
+  await expectText('dashboard-placeholder-card', /You’re offline/);
   expect(screen.queryByTestId('dashboard-month-distance-text')).toBeNull();
   await waitUntilIdle(app);
 });

@@ -1,6 +1,6 @@
 import { createTestChallenge } from '../support/testChallenge';
 import { createTestUser } from '../support/testUsers';
-import { expect, test } from './fixtures';
+import { expect, NARROW_VIEWPORT, test } from './fixtures';
 
 test('acceptance check 7: target reached', async ({ api, openPhone }) => {
   await createTestChallenge(api, { targetKm: 20 });
@@ -48,10 +48,10 @@ test('Start ride is in view on a small phone, also without a challenge response'
   openPhone,
 }) => {
   await createTestChallenge(api);
-  const phone = await openPhone({ viewport: { width: 320, height: 640 } });
+  const phone = await openPhone({ viewport: NARROW_VIEWPORT });
   await phone.page.route('**/challenge/current', (route) => route.abort());
   await phone.callSimulator('signIn', (await createTestUser(api)).authSubject);
-  await expect(phone.getByText("You're offline")).toBeVisible();
+  await expect(phone.getByText('You’re offline')).toBeVisible();
   await expect(phone.getButton('Start ride')).toBeInViewport({ ratio: 1 });
 
   await phone.page.unroute('**/challenge/current');

@@ -9,6 +9,8 @@ import { Phone } from './Phone';
 
 export { expect };
 
+export const NARROW_VIEWPORT = { width: 320, height: 640 };
+
 export const test = baseTest.extend({
   /** The real server, with a database and a running clock of its own. */
   api: async ({}, provideFixture) => {

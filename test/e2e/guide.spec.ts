@@ -77,7 +77,7 @@ test('the editor keeps its text through refused photos and a failed save, then r
   await phone.pressButton('Keep editing');
   await phone.setAirplaneMode(true);
   await phone.pressButton('Save entry');
-  await expect(phone.getByText("We can't reach Goodspoke")).toBeVisible();
+  await expect(phone.getByText('Check your connection')).toBeVisible();
   await phone.setAirplaneMode(false);
   await phone.pressButton('Save entry');
 

@@ -24,14 +24,14 @@ test('an admin rejects a journey, renames its user and team, and reads the audit
   await phone.pressButton(/Unusually fast: 43\.2\skm\/h/);
   await phone.pressButton('Reject this ride');
   await phone.pressButton('Reject ride');
-  await expect(phone.getByText("The reason can't be blank.")).toBeVisible();
+  await expect(phone.getByText(/The reason can.t be blank/)).toBeVisible();
   await phone.fillField('Reason', 'Car journey');
   await phone.setAirplaneMode(true);
   await phone.pressButton('Reject ride');
-  await expect(phone.getByText("We can't reach Goodspoke")).toBeVisible();
+  await expect(phone.getByText('Check your connection')).toBeVisible();
   await phone.setAirplaneMode(false);
   await phone.pressButton('Reject ride');
-  await expect(phone.getByText("This ride doesn't count: Car journey")).toBeVisible();
+  await expect(phone.getByText('This ride doesn’t count: Car journey')).toBeVisible();
   await phone.pressButton('Back');
   await expect(phone.getByTestId('admin-rider-totals-card')).toHaveText(/^3\.0\skm/);
 

@@ -57,5 +57,18 @@ test('signing out warns about a pending ride, and deleting the account returns t
   await phone.pressButton(/^Delete account/);
   await phone.confirmDialog();
   await expect(phone.getByTestId('welcome-screen')).toBeVisible();
+  await expect(phone.getByText('Your account has been deleted')).toBeVisible();
   await rider.get('/me').expect(401);
+});
+
+test('the focused field and its hint stay in view when the viewport shrinks', async ({
+  phone,
+  rider: _rider,
+}) => {
+  await phone.openMoreItem('Settings');
+  await phone.pressButton('Edit profile');
+  await phone.fillField('Contact e-mail', 'robin@example.org');
+  await phone.page.setViewportSize({ width: 390, height: 300 });
+  await expect(phone.getByText('if you win a prize')).toBeInViewport({ ratio: 1 });
+  await expect(phone.getButton('Save')).toBeInViewport({ ratio: 1 });
 });

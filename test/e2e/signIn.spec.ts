@@ -49,7 +49,7 @@ test('a resent code replaces the first, and a returning user skips Profile setup
   await expect(phone.getByText('We’ve sent a new code')).toBeVisible();
 
   await submitCode(phone, firstCode);
-  await expect(phone.getByText("That code isn't right")).toBeVisible();
+  await expect(phone.getByText('Check the newest e-mail')).toBeVisible();
   await submitCode(phone, findLatestCode(api.inbox.messages, EMAIL));
   await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('7.0 km');
   await expect(phone.getByTestId('dashboard-latest-ride-card')).toContainText('Cowes to Newport');
@@ -59,7 +59,7 @@ test('sign-in completes on retry after the trail download fails', async ({ api, 
   await phone.page.route('**/trail', (route) => route.abort(), { times: 1 });
   await requestCode(phone, EMAIL);
   await submitCode(phone, findLatestCode(api.inbox.messages, EMAIL));
-  await expect(phone.getByText("We can't reach Goodspoke")).toBeVisible();
+  await expect(phone.getByText('Check your connection')).toBeVisible();
   await phone.pressButton('Sign in');
   await phone.pressButton('Use a different account');
   await expect(phone.getByTestId('welcome-screen')).toBeVisible();

@@ -26,7 +26,7 @@ test('acceptance check 10: teams', async ({ api, phone, rider, openPhone }) => {
     /RobinCaptain/,
     /Maggie \(you\)/,
   ]);
-  await expect(secondPhone.getByTestId('team-month-distance-text')).toHaveText('0.0');
+  await expect(secondPhone.getByTestId('team-distance-text')).toHaveText('0.0');
 
   await secondPhone.pressButton('Back');
   await secondPhone.openTab('Dashboard');
@@ -35,7 +35,7 @@ test('acceptance check 10: teams', async ({ api, phone, rider, openPhone }) => {
   await secondPhone.recordAndSaveRide(3);
   await expect(secondPhone.getByTestId('dashboard-month-distance-text')).toHaveText('8.0 km');
   await phone.callSimulator('resumeApp');
-  await expect(phone.getByTestId('team-month-distance-text')).toHaveText('3.0');
+  await expect(phone.getByTestId('team-distance-text')).toHaveText('3.0');
   await expect(phone.getByTestId('team-member-row')).toHaveText([
     /Maggie3\.0\skm/,
     /Robin.*0\.0\skm/,
@@ -58,7 +58,7 @@ test('a captain shares, renames, removes, reads the team offline and leaves', as
 
   await phone.pressButton('Rename team');
   await phone.fillField('Team name', 'Quay Riders');
-  await phone.pressButton('Save');
+  await phone.pressButton('Save name');
   await phone.pressButton('Remove Maggie');
   await phone.confirmDialog();
   await expect(phone.getByTestId('team-former-members-row')).toContainText('2.0 km');
@@ -69,6 +69,13 @@ test('a captain shares, renames, removes, reads the team offline and leaves', as
   await phone.openMoreItem('Teams');
   await expect(phone.getByText('Quay Riders')).toBeVisible();
   await expect(phone.getByTestId('offline-notice')).toContainText('Last updated today');
+
+  await phone.page.evaluate(() => {
+    window.simulator.device.clock.setTime('2027-07-01T08:00:00Z');
+    window.simulator.device.resumeEvents.emit();
+  });
+  await expect(phone.getByTestId('teams-screen')).toHaveText(/Quay Riders2\.0km all time/);
+  await expect(phone.getByText('This month')).toHaveCount(0);
 
   await phone.setAirplaneMode(false);
   await phone.pressButton('Leave team');

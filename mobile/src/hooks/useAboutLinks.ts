@@ -31,7 +31,7 @@ export function useAboutLinks(): AboutLinks {
       linkOpener.openUrl(address).catch(() =>
         setFallback({
           title,
-          message: "We couldn't open a browser. You can read this page at:",
+          message: 'We couldn’t open a browser. You can read this page at:',
           address,
         }),
       );
@@ -40,7 +40,7 @@ export function useAboutLinks(): AboutLinks {
       linkOpener.openUrl(buildContactUrl(organiser)).catch(() =>
         setFallback({
           title: 'Contact the organiser',
-          message: `We couldn't open a mail app. You can write to ${organiser.name} at:`,
+          message: `We couldn’t open a mail app. You can write to ${organiser.name} at:`,
           address: organiser.address,
         }),
       );

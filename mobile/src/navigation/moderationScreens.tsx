@@ -7,6 +7,7 @@ import { AdminRiderRenameScreen } from '../screens/moderation/AdminRiderRenameSc
 import { AdminRidersScreen } from '../screens/moderation/AdminRidersScreen';
 import { AdminTeamRenameScreen } from '../screens/moderation/AdminTeamRenameScreen';
 import { AdminTeamsScreen } from '../screens/moderation/AdminTeamsScreen';
+import { EDITOR_OPTIONS } from './editorOptions';
 import { RootStack } from './RootStack';
 
 export const MODERATION_SCREENS = (
@@ -17,7 +18,7 @@ export const MODERATION_SCREENS = (
     <RootStack.Screen name="AdminTeams" component={AdminTeamsScreen} />
     <RootStack.Screen name="AdminReport" component={AdminReportScreen} />
     <RootStack.Screen name="AdminAuditLog" component={AdminAuditLogScreen} />
-    <RootStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+    <RootStack.Group screenOptions={EDITOR_OPTIONS}>
       <RootStack.Screen name="AdminRiderRename" component={AdminRiderRenameScreen} />
       <RootStack.Screen name="AdminJourneyRejection" component={AdminJourneyRejectionScreen} />
       <RootStack.Screen name="AdminTeamRename" component={AdminTeamRenameScreen} />

@@ -1,5 +1,6 @@
 import { ProfileEditorScreen } from '../screens/settings/ProfileEditorScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { EDITOR_OPTIONS } from './editorOptions';
 import { RootStack } from './RootStack';
 
 export const SETTINGS_SCREENS = (
@@ -8,7 +9,7 @@ export const SETTINGS_SCREENS = (
     <RootStack.Screen
       name="ProfileEditor"
       component={ProfileEditorScreen}
-      options={{ presentation: 'fullScreenModal' }}
+      options={EDITOR_OPTIONS}
     />
   </>
 );

@@ -1,6 +1,7 @@
 import { toUkMoment } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView } from '../components/common/QueryView';
 import { Screen } from '../components/common/Screen';
 import { ChallengeCard } from '../components/dashboard/ChallengeCard';
@@ -16,8 +17,8 @@ import { useServerData } from '../hooks/useServerData';
 import { useServices } from '../hooks/useServices';
 import { useGetCurrentChallengeQuery } from '../store/endpoints/challengeApi';
 
-/** In a shorter window, at 100% text size, the challenge would push Start ride out of view. */
-const MIN_CHALLENGE_FIRST_HEIGHT = 780;
+/** In a shorter safe area, at 100% text size, the challenge would push Start ride out of view. */
+const MIN_CHALLENGE_FIRST_HEIGHT = 760;
 
 function getGreeting(nowMs: number): string {
   const hour = toUkMoment(nowMs).hour();
@@ -31,7 +32,9 @@ export function DashboardScreen(): ReactNode {
   const nowMs = useNow();
   const query = useCurrentMonthData(useServerData(useGetCurrentChallengeQuery()));
   const { height, fontScale } = useWindowDimensions();
-  const isTrackingFirst = height / fontScale < MIN_CHALLENGE_FIRST_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const isTrackingFirst =
+    (height - insets.top - insets.bottom) / fontScale < MIN_CHALLENGE_FIRST_HEIGHT;
   return (
     <Screen
       title={displayName ?? ''}

@@ -13,6 +13,7 @@ export function LaunchScreen({ hasFailed }: { hasFailed: boolean }): ReactNode {
     <Screen testID="launch-screen">
       {hasFailed ? (
         <EmptyState
+          headingLevel={1}
           icon="alert-circle-outline"
           title="Goodspoke couldn’t start"
           message="We couldn’t open the rides saved on this phone. Check that it has free storage, then try again."

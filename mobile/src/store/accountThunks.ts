@@ -2,6 +2,7 @@ import { createSignedOutError, toRequestFailure } from '../api/RequestError';
 import { buildUserKey } from '../offline/JsonStorage';
 import type { AppThunk } from './rootReducer';
 import { signOut } from './sessionThunks';
+import { accountDeleted } from './slices/appSlice';
 
 /** Erases the signed-in user's data from this device and signs out. */
 export function eraseLocalAccount(userId: string): AppThunk {
@@ -15,6 +16,7 @@ export function eraseLocalAccount(userId: string): AppThunk {
     await recordings.deleteByUser(userId);
     await journeys.deleteByUser(userId);
     await storage.deleteByPrefix(buildUserKey(userId, ''));
+    dispatch(accountDeleted());
     await dispatch(signOut());
   };
 }

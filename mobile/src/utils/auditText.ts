@@ -2,8 +2,8 @@ import { type AuditEntry, type DistanceUnit, DRAW_NAMES, toUkMoment } from '@goo
 import { formatDate, formatMonthAndYear } from './formatDate';
 import { formatExactPounds } from './formatExactPounds';
 import { formatCount, formatDistance, formatMoney } from './formatNumber';
+import { SECTION_LABELS } from './guideText';
 
-const SECTION_NAMES = { route: 'Route info', wildlife: 'Wildlife', history: 'History' };
 const VERBS = {
   prize_created: 'added',
   prize_updated: 'edited',
@@ -47,9 +47,9 @@ export function formatAuditEntry(entry: AuditEntry, unit: DistanceUnit): string 
     case 'guide_entry_deleted':
       return `${actor} ${VERBS[entry.action]} the guide entry “${entry.details.title}”.`;
     case 'guide_reordered':
-      return `${actor} changed the order of the guide’s ${SECTION_NAMES[entry.details.section]} section.`;
+      return `${actor} changed the order of the guide’s ${SECTION_LABELS[entry.details.section]} section.`;
     case 'image_uploaded':
-      return `${actor} uploaded a picture for the guide.`;
+      return `${actor} uploaded a photo for the guide.`;
     case 'journey_rejected':
       return `${actor} rejected ${subjectName ?? 'a former rider'}’s ${formatDistance(entry.details.trailKm, unit)} ride of ${formatCalendarDate(entry.details.journeyDate)}.`;
     case 'user_renamed':

@@ -29,7 +29,7 @@ export function formatDate(timeMs: number): string {
 }
 
 /** "Today", "Yesterday", "Thu 17 Jun" or "17 Jun 2026" */
-export function formatDay(timeMs: number, nowMs: number): string {
+function formatDay(timeMs: number, nowMs: number): string {
   const time = toUkMoment(timeMs);
   const now = toUkMoment(nowMs);
   if (time.isSame(now, 'day')) return 'Today';
@@ -40,6 +40,11 @@ export function formatDay(timeMs: number, nowMs: number): string {
 /** "08:12" */
 export function formatTime(timeMs: number): string {
   return toUkMoment(timeMs).format('HH:mm');
+}
+
+/** "Today, 08:12" */
+export function formatDayAndTime(timeMs: number, nowMs: number): string {
+  return `${formatDay(timeMs, nowMs)}, ${formatTime(timeMs)}`;
 }
 
 /** "today at 08:04" or "Thu 17 Jun at 08:04", for use inside a sentence. */

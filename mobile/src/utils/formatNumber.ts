@@ -42,8 +42,6 @@ export function formatDistance(km: number, unit: DistanceUnit, decimalCount = 1)
   return `${formatDistanceValue(km, unit, decimalCount)}\u00A0${unit}`;
 }
 
-export { formatDistance as formatTotalDistance };
-
 /** At least "0.1 km". Halves round down, so that a total and its remainder add up to the goal. */
 export function formatRemainingDistance(km: number, unit: DistanceUnit): string {
   const value = Math.max(0.1, -roundToDecimals(-convertKmToUnit(km, unit), 1));

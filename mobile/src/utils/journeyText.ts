@@ -5,7 +5,7 @@ import {
   type Journey,
   type UncountedCause,
 } from '@goodspoke/core';
-import { formatDay, formatDuration, formatTime } from './formatDate';
+import { formatDayAndTime, formatDuration } from './formatDate';
 import { formatDistance } from './formatNumber';
 
 /** Smaller distances would be shown as 0.0. */
@@ -52,5 +52,5 @@ export function formatJourneyTimes(
   nowMs: number,
 ): string {
   const startedAtMs = Date.parse(startedAt);
-  return `${formatDay(startedAtMs, nowMs)}, ${formatTime(startedAtMs)} · ${formatDuration(Date.parse(endedAt) - startedAtMs)}`;
+  return `${formatDayAndTime(startedAtMs, nowMs)} · ${formatDuration(Date.parse(endedAt) - startedAtMs)}`;
 }

@@ -5,8 +5,8 @@ import { useServerData } from '../../hooks/useServerData';
 import { useGetOrganiserQuery } from '../../store/endpoints/organiserApi';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
+import { LinkFallbackDialog } from '../common/LinkFallbackDialog';
 import { ListRow } from '../common/ListRow';
-import { LinkFallbackDialog } from './LinkFallbackDialog';
 
 const PAGE_ROWS: { pageName: PublicPageName; icon: IconName }[] = [
   { pageName: 'home', icon: 'information-outline' },

@@ -1,20 +1,23 @@
 import { PUBLIC_PAGES } from '@goodspoke/core';
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAboutLinks } from '../../hooks/useAboutLinks';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
+import { LinkFallbackDialog } from '../common/LinkFallbackDialog';
 import { Touchable } from '../common/Touchable';
-import { LinkFallbackDialog } from './LinkFallbackDialog';
 
 const PAGE_NAMES = ['privacy', 'rules'] as const;
 
 export function PublicPageLinks(): ReactNode {
   const { openPage, fallback, clearFallback } = useAboutLinks();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row justify="center" canWrap>
+    <Row justify="center" gap={hasLargeText ? 'lg' : 'sm'} canWrap style={styles.links}>
       {PAGE_NAMES.map((pageName, index) => (
         <Fragment key={pageName}>
-          {index > 0 && (
+          {index > 0 && !hasLargeText && (
             <AppText aria-hidden variant="caption" color="textMuted">
               ·
             </AppText>
@@ -30,3 +33,5 @@ export function PublicPageLinks(): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ links: { rowGap: 0 } });

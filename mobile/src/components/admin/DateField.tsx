@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { formatDate } from '../../utils/formatDate';
 import { AppText } from '../common/AppText';
+import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
@@ -44,11 +45,7 @@ export function DateField({
           <Icon name="calendar-outline" />
         </Row>
       </Touchable>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="captionStrong" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
       {isPickerOpen && (
         <DatePicker
           value={value}

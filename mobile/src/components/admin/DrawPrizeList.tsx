@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../utils/formatDate';
 import { Card } from '../common/Card';
-import { Heading } from '../common/Heading';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
 
 interface DrawPrizeListProps {
   adminMonth: AdminMonth;
@@ -38,8 +38,7 @@ export function DrawPrizeList(props: DrawPrizeListProps): ReactNode {
   const { draw, drawnAt } = props.summary;
   const isDrawn = drawnAt !== null;
   return (
-    <>
-      <Heading>{DRAW_NAMES[draw]}</Heading>
+    <Section title={DRAW_NAMES[draw]}>
       <Card variant="list" testID={`admin-month-${draw}-list`}>
         {props.prizes.map((prize) => (
           <ListRow
@@ -64,6 +63,6 @@ export function DrawPrizeList(props: DrawPrizeListProps): ReactNode {
           onPress={() => navigation.navigate('AdminDraw', { month, draw })}
         />
       </Card>
-    </>
+    </Section>
   );
 }

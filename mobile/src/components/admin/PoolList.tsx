@@ -38,6 +38,7 @@ export function PoolList({ detail, onRefresh, children }: PoolListProps): ReactN
   const isFiltered = filter === 'flagged' && flaggedEntries.length > 0;
   return (
     <FlatList
+      tabIndex={0}
       data={isFiltered ? flaggedEntries : pool}
       keyExtractor={(entry, index) => entry.userId ?? String(index)}
       renderItem={renderEntry}

@@ -9,7 +9,8 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { LabelledValue } from '../common/LabelledValue';
+import { Row } from '../common/Layout';
 
 export function PoolRow({ entry }: { entry: PoolEntry }): ReactNode {
   const navigation = useNavigation();
@@ -22,10 +23,11 @@ export function PoolRow({ entry }: { entry: PoolEntry }): ReactNode {
       testID="admin-draw-entrant-card"
     >
       <Row>
-        <Column isFlexible>
+        <LabelledValue
+          value={<AppText variant="bodyStrong">{formatDistance(km, unit, 2)}</AppText>}
+        >
           <AppText color={userId ? 'text' : 'textMuted'}>{displayName}</AppText>
-        </Column>
-        <AppText variant="bodyStrong">{formatDistance(km, unit, 2)}</AppText>
+        </LabelledValue>
         {userId !== null && <Icon name="chevron-right" color="textMuted" />}
       </Row>
       {hasUnusualSpeed && (

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.sm + SPACING.xs,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { RequestFailure } from '../../api/RequestError';
-import type { ColorName } from '../../styles/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { type ColorName, SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -32,7 +34,7 @@ export function Banner({ tone, message, actions, testID }: BannerProps): ReactNo
           <AppText role="alert" aria-live="polite" variant="caption">
             {message}
           </AppText>
-          <Row gap="lg" canWrap>
+          <Row gap="lg" canWrap style={actions && styles.actions}>
             {actions?.map(({ label, onPress }) => (
               <Touchable key={label} onPress={onPress}>
                 <AppText variant="captionStrong" color="accent">
@@ -48,5 +50,9 @@ export function Banner({ tone, message, actions, testID }: BannerProps): ReactNo
 }
 
 export function ErrorBanner({ error }: { error: RequestFailure | null }): ReactNode {
+  useAnnouncement(error?.userMessage);
   return error && <Banner tone="danger" message={error.userMessage} />;
 }
+
+// The actions' touch targets are taller than their labels and provide the spacing.
+const styles = StyleSheet.create({ actions: { rowGap: 0, marginBottom: -SPACING.sm } });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Card } from './Card';
+import { FormScrollView } from './FormScrollView';
 import { Heading } from './Heading';
 
 interface DialogProps {
@@ -24,12 +25,12 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <Card style={styles.dialog}>
             <Heading variant="heading">{title}</Heading>
             {children}
           </Card>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

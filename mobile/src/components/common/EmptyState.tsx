@@ -9,20 +9,28 @@ import { Icon, type IconName } from './Icon';
 interface EmptyStateProps {
   icon: IconName;
   title: string;
+  /** 1 on a screen that has no title of its own. */
+  headingLevel?: 1 | 2;
   /** Says what to do next. */
   message: string;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  headingLevel = 2,
+  message,
+  children,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <View style={styles.iconCircle}>
         <Icon name={icon} size={40} />
       </View>
-      <Heading variant="heading" align="center">
+      <Heading aria-level={headingLevel} variant="heading" align="center">
         {title}
       </Heading>
       <AppText color="textMuted" align="center">

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useRef, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { createThemedStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
-import { Column } from './Layout';
+import { FieldError } from './FieldError';
+import { FocusedFieldContext } from './FormScrollView';
 
 interface FormFieldProps<Input extends FieldValues, Output> extends TextInputProps {
   control: Control<Input, unknown, Output>;
@@ -24,11 +25,13 @@ export function FormField<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output>): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const containerRef = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const errorMessage = fieldState.error?.message;
   return (
-    <Column gap="xs">
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <AppText variant="captionStrong">{label}</AppText>
       <TextInput
         ref={field.ref}
@@ -37,9 +40,13 @@ export function FormField<Input extends FieldValues, Output>({
         accessibilityHint={errorMessage ?? hint}
         value={String(field.value ?? '')}
         onChangeText={field.onChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          focusedFieldRef.current = containerRef.current;
+        }}
         onBlur={() => {
           setIsFocused(false);
+          if (focusedFieldRef.current === containerRef.current) focusedFieldRef.current = null;
           field.onBlur();
         }}
         keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -53,21 +60,18 @@ export function FormField<Input extends FieldValues, Output>({
         ]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint && !errorMessage ? (
         <AppText variant="caption" color="textMuted">
           {hint}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { gap: SPACING.xs },
   input: {
     minHeight: 52,
     paddingHorizontal: SPACING.md,

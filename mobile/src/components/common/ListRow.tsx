@@ -4,7 +4,7 @@ import { SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { LabelledValue } from './LabelledValue';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -34,7 +34,7 @@ export function ListRow({
   const children = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
-      <Column isFlexible>
+      <LabelledValue value={value !== undefined && <AppText variant="bodyStrong">{value}</AppText>}>
         <AppText
           variant={onPress ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'danger' : 'text'}
@@ -46,12 +46,7 @@ export function ListRow({
             {description}
           </AppText>
         ) : null}
-      </Column>
-      {value ? (
-        <AppText color="textMuted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      </LabelledValue>
       {accessory ?? (onPress && <Icon name="chevron-right" color="textMuted" />)}
     </>
   );
@@ -72,5 +67,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  value: { maxWidth: '60%' },
 }));

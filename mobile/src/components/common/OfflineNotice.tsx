@@ -22,7 +22,7 @@ export function OfflineNotice({ error, fetchedAtMs, onRetry }: OfflineNoticeProp
       <Icon name="cloud-off-outline" size={18} color="textMuted" />
       <Column isFlexible>
         <AppText variant="caption" color="textMuted">
-          {error.code === 'unreachable' ? 'Offline.' : "Couldn't refresh."}
+          {error.code === 'unreachable' ? 'Offline.' : 'Couldn’t refresh.'}
           {fetchedAtMs !== undefined && ` Last updated ${formatTimestamp(fetchedAtMs, nowMs)}`}
         </AppText>
       </Column>

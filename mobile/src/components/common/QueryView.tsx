@@ -9,8 +9,8 @@ import { OfflineNotice } from './OfflineNotice';
 
 export function describeQueryFailure({ code }: RequestFailure): { icon: IconName; title: string } {
   return code === 'unreachable'
-    ? { icon: 'cloud-off-outline', title: "You're offline" }
-    : { icon: 'alert-circle-outline', title: "That didn't load" };
+    ? { icon: 'cloud-off-outline', title: 'You’re offline' }
+    : { icon: 'alert-circle-outline', title: 'That didn’t load' };
 }
 
 /** The loading or error state of a query that has no data yet. */

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../styles/theme';
 import { createThemedStyles, useTheme } from '../../styles/useTheme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** The content padding of a screen, for virtualised lists that scroll by themselves. */
@@ -42,8 +43,7 @@ export function Screen({
         {hasOwnScrolling ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={styles.content}
             refreshControl={
               onRefresh && (
@@ -56,7 +56,7 @@ export function Screen({
             }
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SafeAreaView>

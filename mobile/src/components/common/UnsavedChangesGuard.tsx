@@ -16,7 +16,7 @@ export function UnsavedChangesGuard({
       <ConfirmDialog
         isDestructive
         title="Discard your changes?"
-        message="What you've entered here hasn't been saved."
+        message="What you’ve entered here hasn’t been saved."
         confirmLabel="Discard changes"
         cancelLabel="Keep editing"
         onConfirm={() => navigation.dispatch(blockedAction)}

@@ -22,8 +22,8 @@ export function ChallengePlaceholder({ query }: { query: ServerData<unknown> }):
             <Column isFlexible gap="xs">
               <Heading>{failure.title}</Heading>
               <AppText variant="caption" color="textMuted">
-                We can’t show this month’s challenge yet. You can still ride, and we’ll upload it
-                later.
+                We can’t show this month’s challenge yet. You can still record a ride, and we’ll
+                upload it later.
               </AppText>
               <PendingDistance testID="dashboard-pending-distance-text" />
             </Column>

@@ -1,4 +1,4 @@
-import { DISTANCE_DRAW_MIN_KM, type EntryStatus } from '@goodspoke/core';
+import { DISTANCE_DRAW_MIN_KM, DRAW_NAMES, type DrawKind, type EntryStatus } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { formatRemainingDistance } from '../../utils/formatNumber';
@@ -7,7 +7,7 @@ import type { IconName } from '../common/Icon';
 import { Row } from '../common/Layout';
 
 interface EntryBadgeProps {
-  draw: 'top20' | 'min10km';
+  draw: DrawKind;
   entryStatus: EntryStatus;
 }
 
@@ -41,7 +41,7 @@ export function EntryBadge(props: EntryBadgeProps): ReactNode {
   return (
     <Badge
       label={isEntered ? name : `${name} · ${formatRemainingDistance(remainingKm, unit)} to go`}
-      accessibilityLabel={isEntered ? `${name}: you’re in the draw` : undefined}
+      accessibilityLabel={isEntered ? `You’re in the ${DRAW_NAMES[props.draw]}` : undefined}
       icon={isEntered ? 'check-circle' : icon}
       color={isEntered ? 'accent' : 'textMuted'}
       testID={`entry-${props.draw}-badge`}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { GuideEntryForm } from '../../hooks/useGuideEditor';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { FieldError } from '../common/FieldError';
 import { FormField } from '../common/FormField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { MarkdownText } from './MarkdownText';
@@ -35,11 +36,7 @@ export function BodyField({ form }: { form: GuideEntryForm }): ReactNode {
         />
       ) : (
         <Card testID="guide-editor-preview-card">
-          {errorMessage !== undefined && (
-            <AppText role="alert" variant="captionStrong" color="danger">
-              {errorMessage}
-            </AppText>
-          )}
+          <FieldError message={errorMessage} />
           {body ? (
             <MarkdownText source={body} />
           ) : (

@@ -10,7 +10,7 @@ import { OfflineNotice } from '../common/OfflineNotice';
 import { QueryPlaceholder } from '../common/QueryView';
 import { SCREEN_CONTENT_STYLE } from '../common/Screen';
 import { GuideSectionControl } from './GuideSectionControl';
-import { SECTION_APPEARANCES } from './sectionAppearances';
+import { SECTION_ICONS } from './sectionIcons';
 
 interface GuideEntryListProps {
   section: GuideSection;
@@ -46,7 +46,7 @@ export function GuideEntryList({
         ListEmptyComponent={
           data ? (
             <EmptyState
-              icon={SECTION_APPEARANCES[section].icon}
+              icon={SECTION_ICONS[section]}
               title="Nothing here yet"
               message={emptyMessage}
             />

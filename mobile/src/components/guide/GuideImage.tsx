@@ -7,7 +7,7 @@ import { useGetGuideImageQuery } from '../../store/endpoints/guideApi';
 import { RADIUS } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../common/Icon';
-import { SECTION_APPEARANCES } from './sectionAppearances';
+import { SECTION_ICONS } from './sectionIcons';
 
 /** A `thumbnail` is cropped to a square; a `full` image is shown whole, over a blurred copy. */
 const LAYERS_BY_VARIANT = {
@@ -48,7 +48,7 @@ export function GuideImage({
           <Image key={index} source={{ uri }} style={StyleSheet.absoluteFill} {...layerProps} />
         ))
       ) : (
-        <Icon name={SECTION_APPEARANCES[section].icon} size={32} />
+        <Icon name={SECTION_ICONS[section]} size={32} />
       )}
     </View>
   );

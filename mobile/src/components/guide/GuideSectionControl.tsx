@@ -1,9 +1,9 @@
 import { GUIDE_SECTIONS, type GuideSection } from '@goodspoke/core';
 import type { ReactNode } from 'react';
+import { SECTION_LABELS } from '../../utils/guideText';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { SECTION_APPEARANCES } from './sectionAppearances';
 
-const OPTIONS = GUIDE_SECTIONS.map((value) => ({ value, label: SECTION_APPEARANCES[value].label }));
+const OPTIONS = GUIDE_SECTIONS.map((value) => ({ value, label: SECTION_LABELS[value] }));
 
 interface GuideSectionControlProps {
   value: GuideSection;

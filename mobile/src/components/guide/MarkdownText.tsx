@@ -4,10 +4,8 @@ import Markdown, { type RenderFunction, type RenderRules } from 'react-native-ma
 import { useServices } from '../../hooks/useServices';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
 import { Heading } from '../common/Heading';
+import { LinkFallbackDialog } from '../common/LinkFallbackDialog';
 import { markdownParser } from './markdown';
 
 const HEADING_TYPES = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
@@ -50,13 +48,12 @@ export function MarkdownText({ source }: { source: string }): ReactNode {
         {source}
       </Markdown>
       {failedUrl !== null && (
-        <Dialog title="That link didn't open" onClose={() => setFailedUrl(null)}>
-          <AppText color="textMuted">
-            Your phone has no app for it. You can copy it instead:
-          </AppText>
-          <AppText selectable>{failedUrl.replace(/^(mailto|tel):/i, '')}</AppText>
-          <Button label="OK" onPress={() => setFailedUrl(null)} />
-        </Dialog>
+        <LinkFallbackDialog
+          title="That link didn’t open"
+          message="Your phone has no app for it. You can copy it instead:"
+          address={failedUrl.replace(/^(mailto|tel):/i, '')}
+          onClose={() => setFailedUrl(null)}
+        />
       )}
     </>
   );

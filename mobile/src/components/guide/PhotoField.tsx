@@ -53,7 +53,7 @@ export function PhotoField({ section, imageUrl, upload, onRemove }: PhotoFieldPr
         </Touchable>
         {imageUrl !== null && (
           <IconButton
-            icon="trash-can-outline"
+            icon="delete-outline"
             label="Remove photo"
             color="danger"
             isDisabled={upload.isRunning}

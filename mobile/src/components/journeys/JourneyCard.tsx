@@ -2,12 +2,13 @@ import type { Journey } from '@goodspoke/core';
 import { type ReactNode, useMemo } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { listJourneyPolylines, type LocalJourney } from '../../offline/localJourney';
-import { formatDay, formatTime } from '../../utils/formatDate';
+import { formatDayAndTime } from '../../utils/formatDate';
 import { formatDistance } from '../../utils/formatNumber';
 import { formatJourneyTitle } from '../../utils/journeyText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Column, Row } from '../common/Layout';
+import { LabelledValue } from '../common/LabelledValue';
+import { Row } from '../common/Layout';
 import { JourneyStatus } from './JourneyStatus';
 import { PathOutline } from './PathOutline';
 
@@ -37,20 +38,19 @@ export function JourneyCard({
     <Card onPress={onPress} testID={testID}>
       <Row>
         <PathOutline polylines={polylines} color={isRejected ? 'textMuted' : 'accent'} />
-        <Column isFlexible>
+        <LabelledValue
+          value={
+            <AppText variant="heading" color={isRejected ? 'textMuted' : 'text'}>
+              {formatDistance(journey.trailKm, unit)}
+            </AppText>
+          }
+        >
           <AppText variant="bodyStrong">{formatJourneyTitle(journey)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatDay(startedAtMs, nowMs)}, {formatTime(startedAtMs)}
+            {formatDayAndTime(startedAtMs, nowMs)}
           </AppText>
           <JourneyStatus journey={journey} />
-        </Column>
-        <AppText
-          variant="heading"
-          color={isRejected ? 'textMuted' : 'text'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {formatDistance(journey.trailKm, unit)}
-        </AppText>
+        </LabelledValue>
       </Row>
       {footer}
     </Card>

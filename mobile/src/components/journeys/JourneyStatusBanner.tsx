@@ -21,7 +21,7 @@ export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourn
     return (
       <Banner
         tone="warning"
-        message="Waiting to upload. This ride is safe on your phone and will count once you're connected."
+        message="Waiting to upload. This ride is safe on your phone and will count once you’re connected."
         actions={[{ label: 'Upload now', onPress: () => void uploadQueue.retryNow() }]}
       />
     );
@@ -37,7 +37,7 @@ export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourn
     );
   }
   if (journey.status === 'rejected')
-    return <Banner tone="danger" message={`This ride doesn't count: ${journey.rejectReason}`} />;
+    return <Banner tone="danger" message={`This ride doesn’t count: ${journey.rejectReason}`} />;
   return (
     journey.isLateUpload && (
       <Banner

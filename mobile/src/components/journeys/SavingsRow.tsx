@@ -27,4 +27,4 @@ export function SavingsRow({ savings }: { savings: Savings }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, gap: 2 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '28%', gap: 2 } });

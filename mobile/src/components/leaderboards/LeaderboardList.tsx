@@ -29,6 +29,7 @@ export function LeaderboardList({
   const rows = query.data?.rows ?? [];
   return (
     <FlatList
+      tabIndex={0}
       data={rows}
       keyExtractor={(row) => row.refId}
       initialNumToRender={15}

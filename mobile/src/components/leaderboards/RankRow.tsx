@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { formatNumber } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
-import { Column, Row } from '../common/Layout';
+import { LabelledValue } from '../common/LabelledValue';
+import { Row } from '../common/Layout';
 
 const MAX_HIGHLIGHTED_RANK = 3;
-/** With larger text, the distance moves below the name. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface RankRowProps {
   /** Null without distance. */
@@ -22,7 +21,7 @@ interface RankRowProps {
   testID?: string;
 }
 
-export const OWNER_LABELS = { user: 'you', team: 'your team' };
+export const OWNER_LABELS = { user: 'you', team: 'your\u00A0team' };
 
 export const RankRow = memo(function RankRowContent({
   rank,
@@ -34,10 +33,8 @@ export const RankRow = memo(function RankRowContent({
   testID,
 }: RankRowProps): ReactNode {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const isTopRank = rank !== null && rank <= MAX_HIGHLIGHTED_RANK;
   const label = ownerLabel ? `${name} (${ownerLabel})` : name;
-  const distance = <AppText variant="bodyStrong">{distanceText}</AppText>;
   return (
     <Row
       accessible
@@ -54,13 +51,11 @@ export const RankRow = memo(function RankRowContent({
           {rank === null ? '–' : formatNumber(rank)}
         </AppText>
       </View>
-      <Column isFlexible>
+      <LabelledValue value={<AppText variant="bodyStrong">{distanceText}</AppText>}>
         <AppText variant={ownerLabel ? 'bodyStrong' : 'body'} numberOfLines={maxNameLineCount}>
           {label}
         </AppText>
-        {isStacked && distance}
-      </Column>
-      {!isStacked && distance}
+      </LabelledValue>
     </Row>
   );
 });

@@ -2,7 +2,7 @@ import type { AuditAction, AuditEntry } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { formatAuditEntry } from '../../utils/auditText';
-import { formatDay, formatTime } from '../../utils/formatDate';
+import { formatDayAndTime } from '../../utils/formatDate';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
@@ -49,7 +49,7 @@ export function AuditEntryCard({ entry, nowMs, onOpenRider }: AuditEntryCardProp
         <Column gap="xs" isFlexible>
           <AppText>{formatAuditEntry(entry, unit)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatDay(createdAtMs, nowMs)}, {formatTime(createdAtMs)}
+            {formatDayAndTime(createdAtMs, nowMs)}
           </AppText>
         </Column>
         {subjectUserId !== null && <Icon name="chevron-right" color="textMuted" />}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 
@@ -9,10 +11,11 @@ interface FigureGridProps {
 
 /** Labelled figures in two columns, or in one when large text leaves no room. */
 export function FigureGrid({ figures }: FigureGridProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row align="flex-start" canWrap>
+    <Row align="flex-start" canWrap style={styles.grid}>
       {figures.map(({ label, value }) => (
-        <Column key={label} accessible style={styles.figure}>
+        <Column key={label} accessible style={hasLargeText ? styles.fullWidth : styles.halfWidth}>
           <AppText variant="heading">{value}</AppText>
           <AppText variant="caption" color="textMuted">
             {label}
@@ -23,4 +26,8 @@ export function FigureGrid({ figures }: FigureGridProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '47%' } });
+const styles = StyleSheet.create({
+  grid: { rowGap: SPACING.md },
+  halfWidth: { minWidth: '47%' },
+  fullWidth: { width: '100%' },
+});

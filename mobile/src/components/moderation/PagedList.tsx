@@ -28,6 +28,7 @@ export function PagedList<Item extends { id: string | number }>({
   const refresh = useAsyncAction(onRefresh);
   return (
     <FlatList
+      tabIndex={0}
       data={query.data}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}

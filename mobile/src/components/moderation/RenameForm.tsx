@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { AppText } from '../common/AppText';
+import { EditorFrame } from '../common/EditorFrame';
 import { FormField } from '../common/FormField';
-import { Screen } from '../common/Screen';
-import { SubmitButton } from '../common/SubmitButton';
-import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 
 interface RenameFormProps<Values extends FieldValues> {
   form: SchemaForm<Values, Values>;
@@ -25,11 +23,7 @@ export function RenameForm<Values extends FieldValues>({
   ...screenProps
 }: RenameFormProps<Values>): ReactNode {
   return (
-    <Screen
-      dismissButton="close"
-      footer={<SubmitButton form={form} label="Save name" />}
-      {...screenProps}
-    >
+    <EditorFrame form={form} submitLabel="Save name" {...screenProps}>
       <AppText color="textMuted">{description}</AppText>
       <FormField
         control={form.control}
@@ -41,7 +35,6 @@ export function RenameForm<Values extends FieldValues>({
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !form.isSubmitting} />
-    </Screen>
+    </EditorFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { ModeratedUser } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { formatDate } from '../../utils/formatDate';
-import { formatTotalDistance } from '../../utils/formatNumber';
+import { formatDistance } from '../../utils/formatNumber';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { FigureGrid } from './FigureGrid';
@@ -14,8 +14,8 @@ export function RiderProfile({ user }: { user: ModeratedUser }): ReactNode {
       <Card variant="tinted" testID="admin-rider-totals-card">
         <FigureGrid
           figures={[
-            { label: 'This month', value: formatTotalDistance(user.monthKm, unit) },
-            { label: 'All time', value: formatTotalDistance(user.allTimeKm, unit) },
+            { label: 'This month', value: formatDistance(user.monthKm, unit) },
+            { label: 'All time', value: formatDistance(user.allTimeKm, unit) },
           ]}
         />
       </Card>

@@ -20,7 +20,9 @@ export function DrawCard({ draw, entryStatus, prizes }: DrawCardProps): ReactNod
   return (
     <Card testID={`prizes-${draw}-card`}>
       <Column>
-        <Heading aria-level={3}>{DRAW_NAMES[draw]}</Heading>
+        <Heading aria-level={3} variant="heading">
+          {DRAW_NAMES[draw]}
+        </Heading>
         <AppText variant="caption" color="textMuted">
           {describeEntryRule(draw, unit)}
         </AppText>
@@ -32,7 +34,7 @@ export function DrawCard({ draw, entryStatus, prizes }: DrawCardProps): ReactNod
         <Row key={id} align="flex-start">
           <Icon name="gift-outline" />
           <Column isFlexible>
-            <AppText variant="button">{title}</AppText>
+            <AppText variant="bodyStrong">{title}</AppText>
             {description !== '' && (
               <AppText variant="caption" color="textMuted">
                 {description}

@@ -14,7 +14,7 @@ export function DrawDeadline({
   const lastUploadDate = formatDate(Date.parse(closesAt) - 1);
   return (
     <Column gap="xs">
-      <Heading variant="heading">{formatMonthName(month)} draws</Heading>
+      <Heading>{formatMonthName(month)} draws</Heading>
       <AppText variant="caption" color="textMuted" testID="prizes-deadline-text">
         Entry is free and automatic. Rides count until the end of {lastRideDate}, and must be
         uploaded by the end of {lastUploadDate}.

@@ -32,7 +32,7 @@ export function PastWinnerList({
   const months = [...new Set(pastWinners.map((winner) => winner.month))];
   return (
     <>
-      <Heading variant="heading">Past winners</Heading>
+      <Heading>Past winners</Heading>
       {pendingDrawMonth !== null && (
         <Banner
           tone="info"
@@ -44,7 +44,7 @@ export function PastWinnerList({
       )}
       {months.map((month) => (
         <Column key={month} gap="sm">
-          <Heading aria-level={3} variant="captionStrong">
+          <Heading aria-level={3} variant="captionStrong" color="textMuted">
             {formatMonthAndYear(month)}
           </Heading>
           <Card variant="list">

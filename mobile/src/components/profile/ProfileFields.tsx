@@ -30,7 +30,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
         control={control}
         name="email"
         label="Contact e-mail"
-        hint="We'll write here if you win a prize."
+        hint="We’ll write here if you win a prize."
         {...EMAIL_INPUT_PROPS}
         returnKeyType="done"
         onSubmitEditing={submitForm}

@@ -9,8 +9,8 @@ export function ProfileCard(): ReactNode {
   const { displayName, weightKg, email } = useCurrentUser();
   return (
     <Card variant="list">
-      <ListRow label="Name" value={displayName ?? ''} />
-      <ListRow label="Weight" value={weightKg === null ? 'Not set' : `${weightKg}\u00A0kg`} />
+      <ListRow label="Display name" description={displayName ?? ''} />
+      <ListRow label="Weight" description={weightKg === null ? 'Not set' : `${weightKg}\u00A0kg`} />
       <ListRow label="Contact e-mail" description={email} />
       <ListRow
         icon="pencil-outline"

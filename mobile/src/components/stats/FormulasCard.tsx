@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatMass, formatMoney, formatNumber } from '../../utils/formatNumber';
 import { Card } from '../common/Card';
-import { Heading } from '../common/Heading';
-import { Column } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
 
 export function FormulasCard(): ReactNode {
   const { units, weightKg } = useCurrentUser();
@@ -13,8 +12,7 @@ export function FormulasCard(): ReactNode {
   const perUnitText = units === 'km' ? 'per km' : 'per mile';
   const caloriesText = `About ${formatNumber(rates.calories)} kcal ${perUnitText}`;
   return (
-    <Column gap="sm">
-      <Heading>How we work it out</Heading>
+    <Section title="How we work it out">
       <Card variant="list" testID="stats-formulas-card">
         <ListRow
           icon="bike"
@@ -41,6 +39,6 @@ export function FormulasCard(): ReactNode {
           }
         />
       </Card>
-    </Column>
+    </Section>
   );
 }

@@ -52,7 +52,11 @@ export function MonthBar({ month, km, maxKm, isCurrentMonth }: MonthBarProps): R
           fill={km > 0 ? color : colors.border}
         />
       </Svg>
-      <AppText {...LABEL_PROPS} color="textMuted">
+      <AppText
+        {...LABEL_PROPS}
+        variant={isCurrentMonth ? 'captionStrong' : 'caption'}
+        color={isCurrentMonth ? 'text' : 'textMuted'}
+      >
         {formatShortMonthName(month)}
       </AppText>
     </Column>

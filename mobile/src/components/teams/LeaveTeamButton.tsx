@@ -21,13 +21,18 @@ export function LeaveTeamButton({ team }: { team: Team }): ReactNode {
   const [leaveTeam] = useLeaveTeamMutation();
   return (
     <>
-      <Button variant="dangerText" label="Leave team" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="dangerText"
+        icon="logout"
+        label="Leave team"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           isDestructive
           title="Leave this team?"
           message={describeConsequence(team, userId)}
-          confirmLabel="Leave"
+          confirmLabel="Leave team"
           cancelLabel="Stay in team"
           onConfirm={() => leaveTeam().unwrap()}
           onClose={() => setIsConfirming(false)}

@@ -9,9 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
-import { useNow } from '../../hooks/useNow';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
-import { formatMonth } from '../../utils/formatDate';
 import { formatDistance } from '../../utils/formatNumber';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -22,6 +20,11 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { RemoveMemberButton } from './RemoveMemberButton';
 
 type DistanceField = 'monthKm' | 'allTimeKm';
+
+const PERIOD_OPTIONS = [
+  { value: 'monthKm', label: 'This month' },
+  { value: 'allTimeKm', label: 'All time' },
+] as const;
 
 function getMemberName({ displayName }: TeamMember): string {
   return displayName ?? 'New rider';
@@ -36,27 +39,30 @@ function computeFormerMembersKm(team: Team, field: DistanceField): number {
   );
 }
 
-export function MemberList({ team }: { team: Team }): ReactNode {
+interface MemberListProps {
+  team: Team;
+  /** False when `team` was stored in an earlier month; only all-time distances are shown then. */
+  hasCurrentMonth: boolean;
+}
+
+export function MemberList({ team, hasCurrentMonth }: MemberListProps): ReactNode {
   const { id: currentUserId } = useCurrentUser();
   const unit = useDistanceUnit();
-  const nowMs = useNow();
-  const [field, setField] = useState<DistanceField>('monthKm');
+  const [selectedField, setSelectedField] = useState<DistanceField>('monthKm');
+  const field = hasCurrentMonth ? selectedField : 'allTimeKm';
   const members = [...team.members].sort((left, right) => right[field] - left[field]);
   const formerMembersKm = computeFormerMembersKm(team, field);
   const canRemoveMembers = team.captainId === currentUserId && members.length > 1;
 
-  function renderAccessory(km: number, member?: TeamMember): ReactNode {
+  function renderAccessory(member?: TeamMember): ReactNode {
     return (
-      <Row gap="xs">
-        <AppText variant="bodyStrong">{formatDistance(km, unit)}</AppText>
-        {canRemoveMembers && (
-          <View style={styles.removeButton}>
-            {member && member.userId !== currentUserId && (
-              <RemoveMemberButton userId={member.userId} memberName={getMemberName(member)} />
-            )}
-          </View>
-        )}
-      </Row>
+      canRemoveMembers && (
+        <View style={styles.removeButton}>
+          {member && member.userId !== currentUserId && (
+            <RemoveMemberButton userId={member.userId} memberName={getMemberName(member)} />
+          )}
+        </View>
+      )
     );
   }
 
@@ -68,29 +74,31 @@ export function MemberList({ team }: { team: Team }): ReactNode {
           {members.length} of {MAX_TEAM_MEMBER_COUNT}
         </AppText>
       </Row>
-      <SegmentedControl
-        label="Period"
-        options={[
-          { value: 'monthKm', label: formatMonth(team.month, nowMs) },
-          { value: 'allTimeKm', label: 'All time' },
-        ]}
-        value={field}
-        onChange={setField}
-      />
+      {hasCurrentMonth && (
+        <SegmentedControl
+          label="Period"
+          hasEqualSegments
+          options={PERIOD_OPTIONS}
+          value={field}
+          onChange={setSelectedField}
+        />
+      )}
       <Card variant="list">
         {members.map((member) => (
           <ListRow
             key={member.userId}
             label={`${getMemberName(member)}${member.userId === currentUserId ? ' (you)' : ''}`}
             description={member.userId === team.captainId ? 'Captain' : undefined}
-            accessory={renderAccessory(member[field], member)}
+            value={formatDistance(member[field], unit)}
+            accessory={renderAccessory(member)}
             testID="team-member-row"
           />
         ))}
         {formerMembersKm > 0 && (
           <ListRow
             label="Former members"
-            accessory={renderAccessory(formerMembersKm)}
+            value={formatDistance(formerMembersKm, unit)}
+            accessory={renderAccessory()}
             testID="team-former-members-row"
           />
         )}
@@ -105,5 +113,5 @@ export function MemberList({ team }: { team: Team }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  removeButton: { width: MIN_TOUCH_SIZE, marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
+  removeButton: { width: MIN_TOUCH_SIZE, margin: -SPACING.sm },
 });

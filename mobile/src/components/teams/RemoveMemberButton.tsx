@@ -24,7 +24,7 @@ export function RemoveMemberButton({ userId, memberName }: RemoveMemberButtonPro
           isDestructive
           title={`Remove ${memberName}?`}
           message="Their distance so far stays with the team. The team gets a new code, so the old one will stop working."
-          confirmLabel="Remove"
+          confirmLabel="Remove rider"
           onConfirm={() => removeMember(userId).unwrap()}
           onClose={() => setIsConfirming(false)}
         />

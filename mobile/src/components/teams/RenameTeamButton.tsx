@@ -17,7 +17,7 @@ export function RenameTeamButton({ teamName }: { teamName: string }): ReactNode 
       {isRenaming && (
         <TeamNameDialog
           title="Rename team"
-          submitLabel="Save"
+          submitLabel="Save name"
           initialName={teamName}
           onSubmit={(request) => renameTeam(request).unwrap()}
           onClose={() => setIsRenaming(false)}

@@ -1,11 +1,12 @@
 import { challengeInputSchema, type Month, type MonthChallenge } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { DonationPreview } from '../../components/admin/DonationPreview';
-import { EditorFrame } from '../../components/admin/EditorFrame';
 import { Banner } from '../../components/common/Banner';
+import { EditorFrame } from '../../components/common/EditorFrame';
 import { FormField } from '../../components/common/FormField';
 import { QueryPlaceholder } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServerData } from '../../hooks/useServerData';
 import {
@@ -44,7 +45,7 @@ function ChallengeForm({ month, template, onSaved }: ChallengeFormProps): ReactN
   return (
     <EditorFrame
       title={TITLE}
-      month={month}
+      overline={formatMonthAndYear(month)}
       form={form}
       submitLabel="Save challenge"
       testID="admin-challenge-editor-screen"
@@ -89,16 +90,16 @@ function ChallengeForm({ month, template, onSaved }: ChallengeFormProps): ReactN
 }
 
 export function AdminChallengeEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'AdminChallengeEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { month } = route.params;
   const query = useServerData(useListAdminMonthsQuery());
   return query.data ? (
     <ChallengeForm
       month={month}
       template={query.data.months.find((row) => row.month <= month && row.targetKm !== null)}
-      onSaved={() => navigation.goBack()}
+      onSaved={closeScreen}
     />
   ) : (
     <Screen title={TITLE} dismissButton="close">

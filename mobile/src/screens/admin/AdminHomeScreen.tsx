@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { DueTaskList } from '../../components/admin/DueTaskList';
 import { MonthRow } from '../../components/admin/MonthRow';
 import { Card } from '../../components/common/Card';
-import { Heading } from '../../components/common/Heading';
 import { ListRow } from '../../components/common/ListRow';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
 import { useNow } from '../../hooks/useNow';
 import { useServerData } from '../../hooks/useServerData';
 import { useListAdminMonthsQuery } from '../../store/endpoints/adminMonthsApi';
@@ -59,36 +59,39 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
       <QueryView query={query}>
         {({ months, dueTasks }) => (
           <>
-            <Heading>To do</Heading>
-            <DueTaskList tasks={dueTasks} />
-            <Heading>Months</Heading>
-            <Card variant="list">
-              {months
-                .filter(({ month }) => adjacentMonths.includes(month))
-                .map((adminMonth) => (
-                  <MonthRow
-                    key={adminMonth.month}
-                    adminMonth={adminMonth}
-                    currentMonth={currentMonth}
+            <Section title="To do">
+              <DueTaskList tasks={dueTasks} />
+            </Section>
+            <Section title="Months">
+              <Card variant="list">
+                {months
+                  .filter(({ month }) => adjacentMonths.includes(month))
+                  .map((adminMonth) => (
+                    <MonthRow
+                      key={adminMonth.month}
+                      adminMonth={adminMonth}
+                      currentMonth={currentMonth}
+                    />
+                  ))}
+                <ListRow
+                  icon="calendar-multiple"
+                  label="All months"
+                  description="Look back or plan ahead"
+                  onPress={() => navigation.navigate('AdminMonthList')}
+                />
+              </Card>
+            </Section>
+            <Section title="Manage">
+              <Card variant="list">
+                {LINKS.map(({ routeName, ...rowProps }) => (
+                  <ListRow
+                    key={routeName}
+                    {...rowProps}
+                    onPress={() => navigation.navigate(routeName)}
                   />
                 ))}
-              <ListRow
-                icon="calendar-multiple"
-                label="All months"
-                description="Look back or plan ahead"
-                onPress={() => navigation.navigate('AdminMonthList')}
-              />
-            </Card>
-            <Heading>Manage</Heading>
-            <Card variant="list">
-              {LINKS.map(({ routeName, ...rowProps }) => (
-                <ListRow
-                  key={routeName}
-                  {...rowProps}
-                  onPress={() => navigation.navigate(routeName)}
-                />
-              ))}
-            </Card>
+              </Card>
+            </Section>
           </>
         )}
       </QueryView>

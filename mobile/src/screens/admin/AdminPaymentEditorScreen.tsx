@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { DateField } from '../../components/admin/DateField';
 import { ISO_DATE_FORMAT } from '../../components/admin/DatePicker';
-import { EditorFrame } from '../../components/admin/EditorFrame';
 import { AppText } from '../../components/common/AppText';
+import { EditorFrame } from '../../components/common/EditorFrame';
 import { FormField } from '../../components/common/FormField';
 import { QueryPlaceholder } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServerData } from '../../hooks/useServerData';
@@ -15,6 +16,7 @@ import {
   useGetAdminMonthQuery,
   useRecordDonationMutation,
 } from '../../store/endpoints/adminMonthsApi';
+import { formatMonthAndYear } from '../../utils/formatDate';
 import type { ScreenProps } from '../routes';
 
 const TITLE = 'Donation';
@@ -44,7 +46,7 @@ function PaymentForm({ adminMonth, onSaved }: PaymentFormProps): ReactNode {
   return (
     <EditorFrame
       title={TITLE}
-      month={month}
+      overline={formatMonthAndYear(month)}
       form={form}
       submitLabel="Save payment"
       testID="admin-payment-editor-screen"
@@ -85,13 +87,11 @@ function PaymentForm({ adminMonth, onSaved }: PaymentFormProps): ReactNode {
   );
 }
 
-export function AdminPaymentEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'AdminPaymentEditor'>): ReactNode {
+export function AdminPaymentEditorScreen({ route }: ScreenProps<'AdminPaymentEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const query = useServerData(useGetAdminMonthQuery(route.params.month));
   return query.data ? (
-    <PaymentForm adminMonth={query.data} onSaved={() => navigation.goBack()} />
+    <PaymentForm adminMonth={query.data} onSaved={closeScreen} />
   ) : (
     <Screen title={TITLE} dismissButton="close">
       <QueryPlaceholder query={query} />

@@ -1,22 +1,22 @@
 import { DRAW_KINDS, DRAW_NAMES, prizeInputSchema } from '@goodspoke/core';
 import { type ReactNode, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { EditorFrame } from '../../components/admin/EditorFrame';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { EditorFrame } from '../../components/common/EditorFrame';
 import { FormField } from '../../components/common/FormField';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDeletePrizeMutation, useSavePrizeMutation } from '../../store/endpoints/adminPrizesApi';
+import { formatMonthAndYear } from '../../utils/formatDate';
 import type { ScreenProps } from '../routes';
 
 const DRAW_OPTIONS = DRAW_KINDS.map((draw) => ({ value: draw, label: DRAW_NAMES[draw] }));
 
-export function AdminPrizeEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'AdminPrizeEditor'>): ReactNode {
+export function AdminPrizeEditorScreen({ route }: ScreenProps<'AdminPrizeEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { month, draw, prize, isDrawn } = route.params;
   const [savePrize] = useSavePrizeMutation();
   const [deletePrize] = useDeletePrizeMutation();
@@ -31,13 +31,13 @@ export function AdminPrizeEditorScreen({
     },
     onSubmit: async (input) => {
       await savePrize({ prizeId: prize?.id, ...input }).unwrap();
-      navigation.goBack();
+      closeScreen();
     },
   });
   return (
     <EditorFrame
       title={prize ? 'Edit prize' : 'New prize'}
-      month={month}
+      overline={formatMonthAndYear(month)}
       form={form}
       submitLabel="Save prize"
       canDiscardChanges={isConfirmingDeletion}
@@ -92,7 +92,7 @@ export function AdminPrizeEditorScreen({
           confirmLabel="Delete prize"
           onConfirm={async () => {
             await deletePrize(prize.id).unwrap();
-            navigation.goBack();
+            closeScreen();
           }}
           onClose={() => setIsConfirmingDeletion(false)}
         />

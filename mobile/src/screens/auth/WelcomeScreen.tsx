@@ -16,6 +16,7 @@ import type { ScreenProps } from '../routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const isSessionExpired = useAppSelector((state) => state.session.isExpired);
+  const isAccountDeleted = useAppSelector((state) => state.app.isAccountDeleted);
   const scene = useMapScene({ colors: { trail: useTheme().colors.accent } });
   return (
     <Screen
@@ -27,6 +28,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </>
       }
     >
+      {isAccountDeleted && (
+        <Banner
+          tone="success"
+          message="Your account has been deleted. Thank you for riding with us."
+        />
+      )}
+      {isSessionExpired && (
+        <Banner
+          tone="info"
+          message="Please sign in again. Your rides are safe on this phone and will upload when you do."
+        />
+      )}
       <Column gap="sm" align="center" style={styles.introduction}>
         <Logo size={104} />
         <AppText role="heading" variant="hero">
@@ -36,12 +49,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           Ride the island trail. Every kilometre helps a local charity and could win you a prize.
         </AppText>
       </Column>
-      {isSessionExpired && (
-        <Banner
-          tone="info"
-          message="Please sign in again. Your rides are safe on this phone and will upload when you do."
-        />
-      )}
       <View style={styles.map}>
         <PlainMap {...scene} />
       </View>

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { ErrorBanner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { FormField } from '../../components/common/FormField';
 import { Screen } from '../../components/common/Screen';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
 import { BodyField } from '../../components/guide/BodyField';
 import { GuideSectionControl } from '../../components/guide/GuideSectionControl';
@@ -24,17 +24,7 @@ export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): ReactN
       title={entry ? 'Edit entry' : 'New entry'}
       dismissButton="close"
       testID="guide-editor-screen"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label="Save entry"
-            isLoading={form.isSubmitting}
-            isDisabled={photoUpload.isRunning}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Save entry" isDisabled={photoUpload.isRunning} />}
     >
       <GuideSectionControl
         value={section}
@@ -51,6 +41,7 @@ export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): ReactN
       {entry && (
         <Button
           variant="dangerText"
+          icon="delete-outline"
           label="Delete entry"
           onPress={() => setIsConfirmingDeletion(true)}
         />
@@ -59,7 +50,7 @@ export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): ReactN
         <ConfirmDialog
           isDestructive
           title="Delete this entry?"
-          message={`“${entry.title}” will disappear from every rider's guide. This can't be undone.`}
+          message={`“${entry.title}” will disappear from every rider’s guide. You can’t undo this.`}
           confirmLabel="Delete entry"
           onConfirm={deleteEntry}
           onClose={() => setIsConfirmingDeletion(false)}

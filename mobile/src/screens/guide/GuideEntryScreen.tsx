@@ -5,8 +5,8 @@ import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { GuideImage } from '../../components/guide/GuideImage';
 import { MarkdownText } from '../../components/guide/MarkdownText';
-import { SECTION_APPEARANCES } from '../../components/guide/sectionAppearances';
 import { useListGuideEntriesQuery } from '../../store/endpoints/guideApi';
+import { SECTION_LABELS } from '../../utils/guideText';
 import type { ScreenProps } from '../routes';
 
 export function GuideEntryScreen({ route }: ScreenProps<'GuideEntry'>): ReactNode {
@@ -21,18 +21,14 @@ export function GuideEntryScreen({ route }: ScreenProps<'GuideEntry'>): ReactNod
           <EmptyState
             icon="book-remove-outline"
             title="This entry has been removed"
-            message="Go back to see what's in the guide now."
+            message="Go back to see what’s in the guide now."
           />
         )}
       </Screen>
     );
   }
   return (
-    <Screen
-      title={SECTION_APPEARANCES[entry.section].label}
-      dismissButton="back"
-      testID="guide-entry-screen"
-    >
+    <Screen title={SECTION_LABELS[entry.section]} dismissButton="back" testID="guide-entry-screen">
       {entry.imageUrl !== null && (
         <GuideImage section={entry.section} imageUrl={entry.imageUrl} variant="full" />
       )}

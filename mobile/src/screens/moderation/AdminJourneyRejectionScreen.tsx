@@ -1,10 +1,9 @@
 import { journeyRejectionSchema } from '@goodspoke/core';
 import type { ReactNode } from 'react';
-import { Banner, ErrorBanner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
+import { Banner } from '../../components/common/Banner';
+import { EditorFrame } from '../../components/common/EditorFrame';
 import { FormField } from '../../components/common/FormField';
-import { Screen } from '../../components/common/Screen';
-import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRejectJourneyMutation } from '../../store/endpoints/moderationApi';
@@ -12,9 +11,9 @@ import { formatDistance } from '../../utils/formatNumber';
 import type { ScreenProps } from '../routes';
 
 export function AdminJourneyRejectionScreen({
-  navigation,
   route,
 }: ScreenProps<'AdminJourneyRejection'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { journeyId, trailKm } = route.params;
   const unit = useDistanceUnit();
   const [rejectJourney] = useRejectJourneyMutation();
@@ -23,24 +22,15 @@ export function AdminJourneyRejectionScreen({
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
       await rejectJourney({ journeyId, reason }).unwrap();
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   return (
-    <Screen
+    <EditorFrame
       title="Reject this ride?"
-      dismissButton="close"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            variant="danger"
-            label="Reject ride"
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      form={form}
+      submitLabel="Reject ride"
+      isDestructive
       testID="admin-journey-rejection-screen"
     >
       <Banner
@@ -55,7 +45,6 @@ export function AdminJourneyRejectionScreen({
         placeholder="For example: This looks like a car journey"
         multiline
       />
-      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !form.isSubmitting} />
-    </Screen>
+    </EditorFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { userRenameSchema } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { RenameForm } from '../../components/moderation/RenameForm';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -8,10 +9,8 @@ import { useRenameModeratedUserMutation } from '../../store/endpoints/moderation
 import { userReceived } from '../../store/slices/sessionSlice';
 import type { ScreenProps } from '../routes';
 
-export function AdminRiderRenameScreen({
-  navigation,
-  route,
-}: ScreenProps<'AdminRiderRename'>): ReactNode {
+export function AdminRiderRenameScreen({ route }: ScreenProps<'AdminRiderRename'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { userId, displayName: currentName } = route.params;
   const dispatch = useAppDispatch();
   const currentUser = useCurrentUser();
@@ -22,7 +21,7 @@ export function AdminRiderRenameScreen({
     onSubmit: async ({ displayName }) => {
       await renameUser({ userId, displayName }).unwrap();
       if (userId === currentUser.id) dispatch(userReceived({ ...currentUser, displayName }));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   return (

@@ -7,7 +7,7 @@ import { SearchResultCard } from '../../components/moderation/SearchResultCard';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { usePagedData } from '../../hooks/usePagedData';
 import { useSearchModeratedUsersInfiniteQuery } from '../../store/endpoints/moderationApi';
-import { formatCount, formatTotalDistance } from '../../utils/formatNumber';
+import { formatCount, formatDistance } from '../../utils/formatNumber';
 import type { ScreenProps } from '../routes';
 
 export function AdminRidersScreen({ navigation }: ScreenProps<'AdminRiders'>): ReactNode {
@@ -35,7 +35,7 @@ export function AdminRidersScreen({ navigation }: ScreenProps<'AdminRiders'>): R
             facts={[
               user.role === 'admin' ? 'Organiser' : null,
               formatCount(user.journeyCount, 'ride'),
-              formatTotalDistance(user.allTimeKm, unit),
+              formatDistance(user.allTimeKm, unit),
             ]}
             actionIcon="chevron-right"
             onPress={() => navigation.navigate('AdminRiderDetail', { userId: user.id })}

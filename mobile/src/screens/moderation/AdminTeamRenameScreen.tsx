@@ -1,14 +1,13 @@
 import { teamNameRequestSchema } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { RenameForm } from '../../components/moderation/RenameForm';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRenameModeratedTeamMutation } from '../../store/endpoints/moderationApi';
 import type { ScreenProps } from '../routes';
 
-export function AdminTeamRenameScreen({
-  navigation,
-  route,
-}: ScreenProps<'AdminTeamRename'>): ReactNode {
+export function AdminTeamRenameScreen({ route }: ScreenProps<'AdminTeamRename'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { teamId, name: currentName } = route.params;
   const [renameTeam] = useRenameModeratedTeamMutation();
   const form = useSchemaForm({
@@ -17,7 +16,7 @@ export function AdminTeamRenameScreen({
     fieldsByErrorCode: { team_name_taken: 'name' },
     onSubmit: async ({ name }) => {
       await renameTeam({ teamId, name }).unwrap();
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   return (

@@ -33,8 +33,8 @@ export function PrizesScreen(): ReactNode {
                 prizes={prizes.filter((prize) => prize.draw === draw)}
               />
             ))}
-            <PastWinnerList pastWinners={pastWinners} pendingDrawMonth={pendingDrawMonth} />
             <PublicPageLinks />
+            <PastWinnerList pastWinners={pastWinners} pendingDrawMonth={pendingDrawMonth} />
           </>
         )}
       </QueryView>

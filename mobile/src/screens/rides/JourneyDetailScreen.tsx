@@ -6,6 +6,7 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { JourneyOverview } from '../../components/journeys/JourneyOverview';
 import { JourneyStatusBanner } from '../../components/journeys/JourneyStatusBanner';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { useNow } from '../../hooks/useNow';
 import { useServerData } from '../../hooks/useServerData';
@@ -14,10 +15,8 @@ import { formatDistance } from '../../utils/formatNumber';
 import { formatJourneyTimes, formatJourneyTitle } from '../../utils/journeyText';
 import type { ScreenProps } from '../routes';
 
-export function JourneyDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'JourneyDetail'>): ReactNode {
+export function JourneyDetailScreen({ route }: ScreenProps<'JourneyDetail'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const nowMs = useNow();
   const unit = useDistanceUnit();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -66,11 +65,11 @@ export function JourneyDetailScreen({
           isDestructive
           title="Delete this ride?"
           message={`${consequence} You can’t undo this.`}
-          confirmLabel="Delete"
+          confirmLabel="Delete ride"
           cancelLabel="Keep ride"
           onConfirm={async () => {
             await deleteJourney(journey.id).unwrap();
-            navigation.goBack();
+            closeScreen();
           }}
           onClose={() => setIsConfirmingDeletion(false)}
         />

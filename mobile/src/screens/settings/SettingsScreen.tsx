@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { AboutCard } from '../../components/about/AboutCard';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
 import { DataExportRow } from '../../components/settings/DataExportRow';
 import { DeleteAccountRow } from '../../components/settings/DeleteAccountRow';
 import { NotificationCard } from '../../components/settings/NotificationCard';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SettingCard } from '../../components/settings/SettingCard';
-import { SettingsSection } from '../../components/settings/SettingsSection';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { ThemeControl } from '../../components/settings/ThemeControl';
 import { DistanceUnitControl } from '../../components/stats/DistanceUnitControl';
@@ -16,10 +16,10 @@ import { TrackingModeControl } from '../../components/tracking/TrackingModeContr
 export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings" dismissButton="back" testID="settings-screen">
-      <SettingsSection title="Profile">
+      <Section title="Profile">
         <ProfileCard />
-      </SettingsSection>
-      <SettingsSection title="Preferences">
+      </Section>
+      <Section title="Preferences">
         <SettingCard title="Units" description="Used for distances throughout the app.">
           <DistanceUnitControl />
         </SettingCard>
@@ -30,17 +30,17 @@ export function SettingsScreen(): ReactNode {
         <SettingCard title="Theme" description="System follows your phone’s light or dark mode.">
           <ThemeControl />
         </SettingCard>
-      </SettingsSection>
-      <SettingsSection title="Account">
+      </Section>
+      <Section title="Account">
         <Card variant="list">
           <DataExportRow />
           <SignOutRow />
           <DeleteAccountRow />
         </Card>
-      </SettingsSection>
-      <SettingsSection title="About">
+      </Section>
+      <Section title="About">
         <AboutCard />
-      </SettingsSection>
+      </Section>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { NoTeamActions } from '../../components/teams/NoTeamActions';
 import { NoTeamState } from '../../components/teams/NoTeamState';
 import { RenameTeamButton } from '../../components/teams/RenameTeamButton';
 import { TeamDistanceCard } from '../../components/teams/TeamDistanceCard';
+import { useCurrentMonthData } from '../../hooks/useCurrentMonthData';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServerData } from '../../hooks/useServerData';
 import { useGetCurrentTeamQuery } from '../../store/endpoints/teamsApi';
@@ -16,6 +17,11 @@ export function TeamsScreen(): ReactNode {
   const { id: userId } = useCurrentUser();
   const query = useServerData(useGetCurrentTeamQuery());
   const team = query.data?.team;
+  const hasCurrentMonth =
+    useCurrentMonthData({
+      ...query,
+      data: query.data && { ...query.data, month: team?.month ?? null },
+    }).data !== undefined;
   const isCaptain = team?.captainId === userId;
   return (
     <Screen
@@ -30,9 +36,9 @@ export function TeamsScreen(): ReactNode {
         {() =>
           team ? (
             <>
-              <TeamDistanceCard team={team} />
+              <TeamDistanceCard team={team} hasCurrentMonth={hasCurrentMonth} />
               {isCaptain && <JoinCodeCard team={team} />}
-              <MemberList team={team} />
+              <MemberList team={team} hasCurrentMonth={hasCurrentMonth} />
               <LeaveTeamButton team={team} />
             </>
           ) : (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { LinkFallback } from '../../hooks/useAboutLinks';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
 
 interface LinkFallbackDialogProps extends LinkFallback {
   onClose: () => void;

@@ -1,38 +1,40 @@
-import type { Month } from '@goodspoke/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { formatMonthAndYear } from '../../utils/formatDate';
-import { Screen } from '../common/Screen';
-import { SubmitButton } from '../common/SubmitButton';
-import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
+import { Screen } from './Screen';
+import { SubmitButton } from './SubmitButton';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface EditorFrameProps {
   title: string;
-  month: Month;
+  overline?: string;
   form: ComponentProps<typeof SubmitButton>['form'] & { formState: { isDirty: boolean } };
   submitLabel: string;
+  isDestructive?: boolean;
   /** Lets the screen close without confirmation. */
   canDiscardChanges?: boolean;
   testID: string;
   children: ReactNode;
 }
 
-/** The modal screen around a form that edits part of a month. */
+/** The modal screen around a form. It asks before discarding changes. */
 export function EditorFrame({
-  title,
-  month,
   form,
   submitLabel,
+  isDestructive,
   canDiscardChanges,
-  testID,
   children,
+  ...screenProps
 }: EditorFrameProps): ReactNode {
   return (
     <Screen
-      title={title}
-      overline={formatMonthAndYear(month)}
       dismissButton="close"
-      footer={<SubmitButton form={form} label={submitLabel} />}
-      testID={testID}
+      footer={
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+        />
+      }
+      {...screenProps}
     >
       {children}
       <UnsavedChangesGuard

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from './AppText';
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
+  return message ? (
+    <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
+      {message}
+    </AppText>
+  ) : null;
+}
