@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Goodspoke preview</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" type="image/svg+xml" href="/assets/logo.svg" vite-ignore />
   </head>
   <body>
     <main id="root"></main>
