@@ -2,10 +2,14 @@ import { DAY_MS, HOUR_MS, listTrailPolylines, measureLineMeters, type User } fro
 import type { Dependencies } from '@goodspoke/server/src/dependencies';
 import { uploadJourney } from '@goodspoke/server/src/services/journeys';
 import { loadTrail } from '@goodspoke/server/src/services/trails';
+import { TEST_LOGINS } from '../protocol';
 import { buildLapRoute } from '../simulator/lapRoute';
 import { freezeClock } from './demoTime';
 import { buildJourneyUpload } from './journeyUpload';
 import { createSeededRandom } from './random';
+
+/** High enough that the captain's Stats and History have rides in every month. */
+const CAPTAIN_DAILY_PROBABILITY = 0.3;
 
 /** Uploads at most one journey per user per day through the real service, in date order. */
 export async function seedJourneys(dependencies: Dependencies, users: User[]): Promise<void> {
@@ -13,10 +17,11 @@ export async function seedJourneys(dependencies: Dependencies, users: User[]): P
   const nowMs = dependencies.clock.getTimeMs();
   const route = buildLapRoute(listTrailPolylines((await loadTrail(dependencies)).trail));
   const lapMeters = measureLineMeters(route);
-  const riders = users.map(({ id, createdAt }) => ({
+  const riders = users.map(({ id, createdAt, authSubject }) => ({
     id,
     createdAtMs: Date.parse(createdAt),
-    dailyProbability: 0.08 + 0.12 * getRandom(),
+    dailyProbability:
+      authSubject === TEST_LOGINS.captain ? CAPTAIN_DAILY_PROBABILITY : 0.08 + 0.12 * getRandom(),
   }));
 
   for (

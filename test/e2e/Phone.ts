@@ -55,6 +55,10 @@ export class Phone {
     return this.getButton(name).click();
   }
 
+  async pressButtons(...names) {
+    for (const name of names) await this.pressButton(name);
+  }
+
   confirmDialog() {
     return this.page.getByTestId('dialog-confirm-button').click();
   }
