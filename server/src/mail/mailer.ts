@@ -4,6 +4,8 @@ import { ApiError } from '../errors';
 
 const SMTP_CONNECTION_TIMEOUT_MS = 5000;
 const SMTP_SOCKET_TIMEOUT_MS = 10_000;
+// RFC 3463 codes for a bad destination. Other refusals, such as "relay denied", can be repaired.
+const BAD_RECIPIENT_PATTERN = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
 
 export interface MailMessage {
   to: string;
@@ -14,16 +16,17 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  /** Rejects with an ApiError: 400 if the recipient is permanently refused, otherwise 503. */
+  /** Rejects with an ApiError: 400 if the recipient's address does not exist, otherwise 503. */
   sendMail(message: MailMessage): Promise<void>;
 }
 
 function convertSmtpError(cause: unknown): ApiError {
-  const { command, responseCode = 0 } = cause as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 550
+  const { command, response = '' } = cause as { command?: string; response?: string };
+  const status = BAD_RECIPIENT_PATTERN.exec(response)?.[0];
+  return command === 'RCPT TO' && status
     ? new ApiError(400, {
         code: 'recipient_refused',
-        message: `SMTP server refused email with status ${responseCode}`,
+        message: `SMTP server refused email with status ${status}`,
         userMessage: "We couldn't send mail to that address. Check it and try again.",
         cause,
       })
