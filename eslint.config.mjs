@@ -73,7 +73,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,server,mobile,dev}/**/*.{ts,mts,tsx}'],
+    files: ['{core,server,mobile,dev,bench}/**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     extends: [tseslint.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },

@@ -19,8 +19,12 @@ export function buildPage<Item>(
     nextCursor:
       lastItem === undefined
         ? null
-        : Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url'),
+        : encodeCursor(getSortKey(lastItem)),
   };
+}
+
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
 /** Returns the unvalidated sort key, or `cursor` itself if it is not base64url JSON. */

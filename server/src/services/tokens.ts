@@ -19,7 +19,7 @@ function getSigningKey(config: AppConfig): KeyObject {
 
 /** A refresh token has no `exp` claim: its idle expiry is stored with its hash. */
 export function signToken(
-  { config, clock }: Dependencies,
+  { config, clock }: Pick<Dependencies, 'config' | 'clock'>,
   kind: TokenKind,
   { userId, familyId }: TokenClaims,
 ): string {
