@@ -12,6 +12,15 @@ function isStatementError(error: unknown): boolean {
   );
 }
 
+// Statement texts are built from constants, so the map stays small.
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
 export function toColumnName(fieldName: string): string {
   return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
@@ -21,12 +30,20 @@ export function buildSelectList(tableName: string, fieldNames: readonly string[]
   return fieldNames.map((name) => `${tableName}.${toColumnName(name)} AS "${name}"`).join(', ');
 }
 
-/** Runs parameterised SQL on the pool or in a transaction. Connection failures become 503 errors. */
+/**
+ * Runs parameterised SQL on the pool or in a transaction, preparing each statement once per
+ * connection. Connection failures become 503 errors.
+ */
 export class SqlClient {
   constructor(private readonly connection: Pool | ClientBase) {}
 
   async queryRows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
     return (await this.runQuery(text, values)).rows as Row[];
+  }
+
+  /** Plans on every call, for a statement whose generic plan is slow for some values. */
+  async queryRowsUnprepared<Row>(text: string, values: unknown[]): Promise<Row[]> {
+    return (await this.runQuery(text, values, false)).rows as Row[];
   }
 
   async queryFirstRow<Row>(text: string, values: unknown[] = []): Promise<Row | null> {
@@ -59,9 +76,15 @@ export class SqlClient {
     );
   }
 
-  private async runQuery(text: string, values: unknown[]): Promise<QueryResult> {
+  // A text without values can hold several statements, as pg-boss's do, and then cannot be prepared.
+  private async runQuery(
+    text: string,
+    values: unknown[],
+    isPrepared = values.length > 0,
+  ): Promise<QueryResult> {
     try {
-      return await this.connection.query(text, values);
+      const name = isPrepared ? getStatementName(text) : undefined;
+      return await this.connection.query({ name, text, values });
     } catch (error) {
       throw isStatementError(error) ? error : createDatabaseUnavailableError(error);
     }

@@ -9,6 +9,9 @@ export interface Database extends Repositories {
    * Commits if `operation` resolves and rolls back if it rejects. Inside, use only `transaction`:
    * waiting for a second connection, a rate limiter's included, can exhaust the pool.
    *
+   * Statements started together, as with `Promise.all`, share one round trip. They still run in
+   * call order, each on a new snapshot. Combine only calls that issue exactly one statement.
+   *
    * Lock in this order, or transactions deadlock: the user; every affected team, by id;
    * memberships, journeys and totals; community totals, by period.
    */

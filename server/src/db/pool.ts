@@ -29,6 +29,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: 3 * QUERY_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     types: typeOverrides,
   });
   // An 'error' event without a listener terminates the process. The pool listens to idle clients only.

@@ -69,11 +69,16 @@ export async function uploadJourney(
 
   return dependencies.database.runTransaction(async (transaction) => {
     const { journeys, memberships } = transaction;
-    await lockUser(transaction, userId);
-    const existingRecord = await journeys.findById(upload.id);
+    const [, existingRecord, hasTombstone, hasOverlap, teamId] = await Promise.all([
+      lockUser(transaction, userId),
+      journeys.findById(upload.id),
+      journeys.hasTombstone(userId, upload.id),
+      journeys.hasSyncedOverlap(userId, startedAt, endedAt),
+      memberships.findTeamIdAt(userId, startedAt),
+    ]);
     if (existingRecord?.userId === userId)
       return { journey: toJourney(existingRecord), isCreated: false };
-    if (await journeys.hasTombstone(userId, upload.id)) {
+    if (hasTombstone) {
       throw new ApiError(410, {
         code: 'journey_deleted',
         message: `journeyId ${upload.id} has a tombstone`,
@@ -84,17 +89,12 @@ export async function uploadJourney(
     const nowMs = dependencies.clock.getTimeMs();
     const rejectReason =
       findRejectReason({ startedAtMs, endedAtMs, trailMeters: measurement.trailMeters }, nowMs) ??
-      ((await journeys.hasSyncedOverlap(userId, startedAt, endedAt))
-        ? REJECT_REASONS.overlap
-        : null);
+      (hasOverlap ? REJECT_REASONS.overlap : null);
     const record: JourneyRecord = {
       ...measurement,
       id: upload.id,
       userId,
-      teamId: await lockCreditedTeam(
-        transaction,
-        await memberships.findTeamIdAt(userId, startedAt),
-      ),
+      teamId: await lockCreditedTeam(transaction, teamId),
       month,
       startedAt,
       endedAt,
