@@ -12,6 +12,8 @@ ALTER TABLE users ADD COLUMN search_text text GENERATED ALWAYS AS (
   fold_search_text(coalesce(display_name || E'\n', '') || auth_subject || E'\n' || email)
 ) STORED;
 CREATE INDEX ON users USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON users (search_text COLLATE "C", id);
 
 ALTER TABLE teams ADD COLUMN search_text text GENERATED ALWAYS AS (fold_search_text(name)) STORED;
 CREATE INDEX ON teams USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON teams (search_text COLLATE "C", id);

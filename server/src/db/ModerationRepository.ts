@@ -43,15 +43,22 @@ const TEAM_COLUMNS = `teams.id, teams.name,
 const ESCAPED_QUERY = String.raw`regexp_replace(fold_search_text($2), '[\\%_]', '\\\&', 'g')`;
 const SORT_COLUMNS = '"isInfixMatch", "searchText"';
 
-/** Builds a FROM item with one page of `tableName`. `$2` to `$6` are `listSearchValues`. */
+/**
+ * Builds a FROM item with one page of `tableName`. `$2` to `$6` are `listSearchValues`. Each kind of
+ * match is read separately, so that a frequent one stops after a page of the sort index.
+ */
 function buildSearchSubquery(tableName: 'users' | 'teams'): string {
+  const selectMatches = (isInfixMatch: boolean, condition: string): string => `
+    SELECT *, ${isInfixMatch} AS "isInfixMatch", search_text COLLATE "C" AS "searchText"
+    FROM ${tableName} WHERE ${condition} AND ($6::uuid IS NULL OR $4::boolean < ${isInfixMatch}
+      OR $4 = ${isInfixMatch} AND (search_text COLLATE "C", id) > ($5, $6))
+    ORDER BY "searchText", id LIMIT $3`;
+  const isPrefixMatch = `search_text LIKE ${ESCAPED_QUERY} || '%'`;
+  const isNeededInfixMatch = `(SELECT count(*) FROM prefix_matches) < $3
+    AND search_text LIKE '%' || ${ESCAPED_QUERY} || '%' AND NOT ${isPrefixMatch}`;
   return `(
-    SELECT * FROM (
-      SELECT *, search_text NOT LIKE ${ESCAPED_QUERY} || '%' AS "isInfixMatch",
-        search_text COLLATE "C" AS "searchText"
-      FROM ${tableName} WHERE search_text LIKE '%' || ${ESCAPED_QUERY} || '%'
-    ) AS matches
-    WHERE $6::uuid IS NULL OR (${SORT_COLUMNS}, id) > ($4, $5, $6)
+    WITH prefix_matches AS (${selectMatches(false, isPrefixMatch)})
+    SELECT * FROM prefix_matches UNION ALL (${selectMatches(true, isNeededInfixMatch)})
     ORDER BY ${SORT_COLUMNS}, id LIMIT $3
   ) AS ${tableName}`;
 }
@@ -76,7 +83,7 @@ export class ModerationRepository {
     limit: number,
     month: Month,
   ): Promise<(ModeratedUserRecord & SearchSortKey)[]> {
-    return this.sql.queryRows(
+    return this.sql.queryRowsUnprepared(
       `SELECT ${USER_COLUMNS}, ${SORT_COLUMNS} FROM ${buildSearchSubquery('users')} ${USER_TOTAL_JOIN}
        ORDER BY ${SORT_COLUMNS}, id`,
       [month, ...listSearchValues(options, limit)],
@@ -95,7 +102,7 @@ export class ModerationRepository {
     options: SearchOptions,
     limit: number,
   ): Promise<(ModeratedTeamRecord & SearchSortKey)[]> {
-    return this.sql.queryRows(
+    return this.sql.queryRowsUnprepared(
       `SELECT ${TEAM_COLUMNS}, ${SORT_COLUMNS} FROM ${buildSearchSubquery('teams')}
        ORDER BY ${SORT_COLUMNS}, id`,
       [ALL_TIME_PERIOD, ...listSearchValues(options, limit)],
