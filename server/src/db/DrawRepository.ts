@@ -106,6 +106,16 @@ export class DrawRepository {
     );
   }
 
+  /** Returns the stored pool without deleted accounts, in no particular order. */
+  async listStoredEntrantIds({ month, draw }: DrawKey): Promise<string[]> {
+    // One value, because the driver's cost per row would dominate a large pool.
+    const { userIds } = await this.sql.queryRequiredRow<{ userIds: string | null }>(
+      `SELECT string_agg(user_id::text, ',') AS "userIds" FROM draw_entries WHERE month = $1 AND draw = $2`,
+      [month, draw],
+    );
+    return userIds?.split(',') ?? [];
+  }
+
   /** The predicate matches the partial index `journeys_unusual_speed_idx`. */
   async listUnusualSpeedUserIds(month: Month): Promise<string[]> {
     const rows = await this.sql.queryRows<{ userId: string }>(

@@ -26,17 +26,17 @@ async function lockReplacementWinner(
   const excludedIds = new Set(
     wins.filter((win) => win.prizeId === prize.id).map((win) => win.userId),
   );
-  const entries = await transaction.draws.listStoredEntries(prize);
+  const entrantIds = await transaction.draws.listStoredEntrantIds(prize);
   for (;;) {
     const winnerId = selectReplacementWinner(
-      entries.flatMap(({ userId }) => (userId === null || excludedIds.has(userId) ? [] : userId)),
+      entrantIds.filter((userId) => !excludedIds.has(userId)),
       wins.map((win) => win.userId),
       randomInt,
     );
     if (winnerId === null)
       throw new ApiError(409, {
         code: 'pool_exhausted',
-        message: `prizeId ${prize.id} has 0 eligible entrants in a pool of ${entries.length}`,
+        message: `prizeId ${prize.id} has 0 eligible entrants in a pool of ${entrantIds.length}`,
         userMessage: 'Nobody else in this draw can win this prize, so it can’t be redrawn.',
       });
     if (await transaction.users.lockAgainstDeletion(winnerId)) return winnerId;

@@ -37,6 +37,8 @@ export function createDrawRepository(tables) {
     },
     listStoredEntries: async ({ month, draw }) =>
       tables.listRows('drawEntries', { month, draw }).map(toEntry),
+    listStoredEntrantIds: async ({ month, draw }) =>
+      tables.listRows('drawEntries', { month, draw }).flatMap((entry) => entry.userId ?? []),
     listUnusualSpeedUserIds: async (month) =>
       tables
         .listRows('journeys', { month, status: 'synced', isLateUpload: false })
