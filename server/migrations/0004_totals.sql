@@ -29,13 +29,17 @@ CREATE TABLE member_totals (
 );
 CREATE INDEX ON member_totals (user_id);
 
--- The anonymous columns are the part of the total that came from deleted accounts.
+-- The anonymous columns are the part of the total that came from deleted accounts. The rider
+-- counts are of existing accounts with distance in the month, and are 0 for period 'all'.
 CREATE TABLE community_totals (
   period text PRIMARY KEY,
   meters bigint NOT NULL DEFAULT 0,
   journey_count integer NOT NULL DEFAULT 0,
   anonymous_meters bigint NOT NULL DEFAULT 0,
-  anonymous_journey_count integer NOT NULL DEFAULT 0
+  anonymous_journey_count integer NOT NULL DEFAULT 0,
+  rider_count integer NOT NULL DEFAULT 0,
+  -- Riders without distance in any earlier month.
+  new_rider_count integer NOT NULL DEFAULT 0
 ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 500);
 
 CREATE TABLE month_challenges (

@@ -17,7 +17,7 @@ export interface MonthReportRecord {
   awardedPrizeCount: number;
 }
 
-/** Reads the total tables and never `journeys`. */
+/** Reads a few rows per month, and none per user or journey. */
 export class ReportRepository {
   constructor(private readonly sql: SqlClient) {}
 
@@ -37,17 +37,9 @@ export class ReportRepository {
   /** Returns one record for each of `months`, oldest first. */
   listMonthRecords(months: Month[]): Promise<MonthReportRecord[]> {
     return this.sql.queryRows(
-      `WITH new_riders AS (
-         SELECT first_total.period AS month, count(*) AS rider_count
-         FROM users, LATERAL (
-           SELECT period FROM user_totals
-           WHERE user_id = users.id AND period <> $2 AND meters > 0 ORDER BY period LIMIT 1
-         ) AS first_total
-         GROUP BY first_total.period
-       )
-       SELECT month,
-         (SELECT count(*) FROM user_totals WHERE period = months.month AND meters > 0) AS "riderCount",
-         coalesce(new_riders.rider_count, 0) AS "newRiderCount",
+      `SELECT month,
+         coalesce(rider_count, 0) AS "riderCount",
+         coalesce(new_rider_count, 0) AS "newRiderCount",
          coalesce(community_totals.journey_count, 0) AS "journeyCount",
          coalesce(community_totals.meters, 0) AS "communityMeters",
          charity_name AS "charityName",
@@ -57,12 +49,11 @@ export class ReportRepository {
          coalesce(donations.amount_gbp, 0) AS "donationPaidGbp",
          (SELECT count(awarded_at) FROM prizes WHERE prizes.month = months.month) AS "awardedPrizeCount"
        FROM unnest($1::text[]) AS months (month)
-       LEFT JOIN new_riders USING (month)
        LEFT JOIN month_challenges USING (month)
        LEFT JOIN donations USING (month)
        LEFT JOIN community_totals ON community_totals.period = month
        ORDER BY month`,
-      [months, ALL_TIME_PERIOD],
+      [months],
     );
   }
 }

@@ -1,5 +1,5 @@
 import { type Month, type MonthStanding, TOP_DRAW_MAX_RANK } from '@goodspoke/core';
-import type { SqlClient } from './SqlClient';
+import { type SqlClient, toColumnName } from './SqlClient';
 
 export const ALL_TIME_PERIOD = 'all';
 
@@ -16,52 +16,75 @@ export interface TotalDelta extends PeriodTotal {
   teamId: string | null;
 }
 
+/** A signed change to one community row. An absent field is unchanged. */
+export interface CommunityDelta extends Partial<PeriodTotal> {
+  period: string;
+  anonymousMeters?: number;
+  anonymousJourneyCount?: number;
+  riderCount?: number;
+  newRiderCount?: number;
+}
+
+const TOTAL_FIELDS = ['meters', 'journeyCount'];
+const COMMUNITY_FIELDS = [
+  ...TOTAL_FIELDS,
+  'anonymousMeters',
+  'anonymousJourneyCount',
+  'riderCount',
+  'newRiderCount',
+];
+const PERIOD_TOTAL_COLUMNS = 'period, meters, journey_count AS "journeyCount"';
+
 const WITH_DELTAS = `
-  WITH deltas (user_id, team_id, period, meters, journey_count) AS (
-    SELECT * FROM json_to_recordset($1)
-      AS delta ("userId" uuid, "teamId" uuid, period text, meters bigint, "journeyCount" integer)
+  WITH deltas (user_id, team_id) AS (
+    SELECT * FROM json_to_recordset($1) AS delta ("userId" uuid, "teamId" uuid, period text,
+      ${COMMUNITY_FIELDS.map((name) => `"${name}" bigint`).join(', ')})
   )`;
 
 /** Builds a statement that adds `deltas`, grouped and locked in key order, to `tableName`. */
-function buildUpsert(tableName: string, keyColumns: string, columnPrefix = ''): string {
-  const meters = `${columnPrefix}meters`;
-  const journeyCount = `${columnPrefix}journey_count`;
+function buildUpsert(tableName: string, keyColumns: string, fieldNames = TOTAL_FIELDS): string {
+  const columns = fieldNames.map(toColumnName);
   return `
-    INSERT INTO ${tableName} AS total (${keyColumns}, ${meters}, ${journeyCount})
-    SELECT ${keyColumns}, sum(meters), sum(journey_count) FROM deltas
-    WHERE (${keyColumns}) IS NOT NULL GROUP BY ${keyColumns} ORDER BY ${keyColumns}
+    INSERT INTO ${tableName} AS total (${keyColumns}, ${columns.join(', ')})
+    SELECT ${keyColumns}, ${fieldNames.map((name) => `coalesce(sum("${name}"), 0)`).join(', ')}
+    FROM deltas WHERE (${keyColumns}) IS NOT NULL GROUP BY ${keyColumns} ORDER BY ${keyColumns}
     ON CONFLICT (${keyColumns}) DO UPDATE SET
-      ${meters} = total.${meters} + excluded.${meters},
-      ${journeyCount} = total.${journeyCount} + excluded.${journeyCount}`;
+      ${columns.map((name) => `${name} = total.${name} + excluded.${name}`).join(', ')}`;
 }
 
 const ADD_TO_USERS_AND_TEAMS = `${WITH_DELTAS},
   team_rows AS (${buildUpsert('team_totals', 'team_id, period')}),
   member_rows AS (${buildUpsert('member_totals', 'team_id, user_id, period')})
-  ${buildUpsert('user_totals', 'user_id, period')}`;
-const ADD_TO_COMMUNITY = `${WITH_DELTAS} ${buildUpsert('community_totals', 'period')}`;
-const ADD_TO_ANONYMOUS = `${WITH_DELTAS} ${buildUpsert('community_totals', 'period', 'anonymous_')}`;
+  ${buildUpsert('user_totals', 'user_id, period')} RETURNING ${PERIOD_TOTAL_COLUMNS}`;
+const ADD_TO_COMMUNITY = `${WITH_DELTAS} ${buildUpsert('community_totals', 'period', COMMUNITY_FIELDS)}`;
 
 /** Only `updateTotals` in services/totals.ts calls the `addTo` methods. */
 export class TotalRepository {
   constructor(private readonly sql: SqlClient) {}
 
-  async addToUsersAndTeams(deltas: TotalDelta[]): Promise<void> {
-    await this.sql.executeStatement(ADD_TO_USERS_AND_TEAMS, [JSON.stringify(deltas)]);
+  /** Returns the new values of the changed user totals. */
+  addToUsersAndTeams(deltas: TotalDelta[]): Promise<PeriodTotal[]> {
+    return this.sql.queryRows(ADD_TO_USERS_AND_TEAMS, [JSON.stringify(deltas)]);
   }
 
-  async addToCommunity(deltas: TotalDelta[]): Promise<void> {
+  async addToCommunity(deltas: CommunityDelta[]): Promise<void> {
     await this.sql.executeStatement(ADD_TO_COMMUNITY, [JSON.stringify(deltas)]);
   }
 
-  async addToAnonymous(deltas: TotalDelta[]): Promise<void> {
-    await this.sql.executeStatement(ADD_TO_ANONYMOUS, [JSON.stringify(deltas)]);
+  /** Returns the user's first month with distance, apart from `excludedMonths`. */
+  async findFirstMonth(userId: string, excludedMonths: Month[]): Promise<Month | null> {
+    const row = await this.sql.queryFirstRow<{ period: Month }>(
+      `SELECT period FROM user_totals
+       WHERE user_id = $1 AND period <> ALL($2) AND meters > 0 ORDER BY period LIMIT 1`,
+      [userId, [...excludedMonths, ALL_TIME_PERIOD]],
+    );
+    return row?.period ?? null;
   }
 
   /** Returns the user's totals in period order. */
   listByUser(userId: string): Promise<PeriodTotal[]> {
     return this.sql.queryRows(
-      `SELECT period, meters, journey_count AS "journeyCount" FROM user_totals
+      `SELECT ${PERIOD_TOTAL_COLUMNS} FROM user_totals
        WHERE user_id = $1 AND journey_count > 0 ORDER BY period`,
       [userId],
     );

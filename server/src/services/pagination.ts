@@ -16,10 +16,7 @@ export function buildPage<Item>(
   const lastItem = candidates.length > pageSize ? items.at(-1) : undefined;
   return {
     items,
-    nextCursor:
-      lastItem === undefined
-        ? null
-        : encodeCursor(getSortKey(lastItem)),
+    nextCursor: lastItem === undefined ? null : encodeCursor(getSortKey(lastItem)),
   };
 }
 

@@ -1,7 +1,7 @@
 import { toIsoString } from '@goodspoke/core';
 import type { JourneyCredit } from '../db/JourneyRepository';
 import type { Repositories } from '../db/repositories';
-import { ALL_TIME_PERIOD, type TotalDelta } from '../db/TotalRepository';
+import { ALL_TIME_PERIOD, type CommunityDelta, type TotalDelta } from '../db/TotalRepository';
 
 /** `anonymize` removes journeys from user and team totals but leaves them in the community's. */
 type TotalChange = 'add' | 'remove' | 'anonymize';
@@ -20,25 +20,62 @@ function listDeltas(journeys: JourneyCredit[], sign: 1 | -1): TotalDelta[] {
     );
 }
 
+function toAnonymousDelta({ period, meters, journeyCount }: TotalDelta): CommunityDelta {
+  return { period, anonymousMeters: -meters, anonymousJourneyCount: -journeyCount };
+}
+
 /**
- * The only writer of user, team and community totals. The caller holds the locks of the journeys'
- * users and teams. Call it last: every upload waits on the community rows that it locks.
+ * Adds one user's `deltas` to the user and team totals. Returns the changes to the rider counts of
+ * the months in which the user gained their first or lost their last distance.
+ */
+async function addToUserAndTeams(
+  { totals }: Repositories,
+  userId: string,
+  deltas: TotalDelta[],
+  sign: 1 | -1,
+): Promise<CommunityDelta[]> {
+  const sumDeltaMeters = (period: string): number =>
+    deltas.reduce((sum, delta) => sum + (delta.period === period ? delta.meters : 0), 0);
+  const changedMonths = (await totals.addToUsersAndTeams(deltas))
+    .filter(({ period, meters }) => meters === 0 || meters === sumDeltaMeters(period))
+    .flatMap(({ period }) => (period === ALL_TIME_PERIOD ? [] : period))
+    .sort();
+  const [firstChangedMonth] = changedMonths;
+  if (!firstChangedMonth) return [];
+
+  const countDeltas: CommunityDelta[] = changedMonths.map((period) => ({
+    period,
+    riderCount: sign,
+  }));
+  const firstUnchangedMonth = await totals.findFirstMonth(userId, changedMonths);
+  if (firstUnchangedMonth === null || firstChangedMonth < firstUnchangedMonth) {
+    countDeltas.push({ period: firstChangedMonth, newRiderCount: sign });
+    if (firstUnchangedMonth)
+      countDeltas.push({ period: firstUnchangedMonth, newRiderCount: -sign });
+  }
+  return countDeltas;
+}
+
+/**
+ * The only writer of user, team and community totals. `journeys` belong to one user. The caller
+ * holds the locks of that user and of the journeys' teams. Call it last: every upload waits on the
+ * community rows that it locks.
  */
 export async function updateTotals(
-  { totals, challenges }: Repositories,
+  transaction: Repositories,
   change: TotalChange,
   journeys: JourneyCredit[],
   nowMs: number,
 ): Promise<void> {
-  const deltas = listDeltas(journeys, change === 'add' ? 1 : -1);
-  if (deltas.length === 0) return;
-  await totals.addToUsersAndTeams(deltas);
-  await (change === 'anonymize'
-    ? totals.addToAnonymous(listDeltas(journeys, 1))
-    : totals.addToCommunity(deltas));
-  if (change === 'add')
-    await challenges.markReachedTargets(
-      [...new Set(deltas.map((delta) => delta.period))],
-      toIsoString(nowMs),
-    );
+  const { totals, challenges } = transaction;
+  const sign = change === 'add' ? 1 : -1;
+  const deltas = listDeltas(journeys, sign);
+  if (!deltas[0]) return;
+  const riderCountDeltas = await addToUserAndTeams(transaction, deltas[0].userId, deltas, sign);
+  const distanceDeltas = change === 'anonymize' ? deltas.map(toAnonymousDelta) : deltas;
+  const periods = [...new Set(deltas.map((delta) => delta.period))];
+  await Promise.all([
+    totals.addToCommunity([...distanceDeltas, ...riderCountDeltas]),
+    change === 'add' ? challenges.markReachedTargets(periods, toIsoString(nowMs)) : null,
+  ]);
 }

@@ -4,15 +4,12 @@ export function createReportRepository(tables) {
   const listAwardedPrizes = () => tables.listRows('prizes', (prize) => Boolean(prize.awardedAt));
 
   function buildMonthRecord(month) {
-    const userTotals = tables.listRows('userTotals', isMonthTotal);
-    const riderIds = userTotals.filter(({ period }) => period === month).map((row) => row.userId);
-    const earlierIds = userTotals.filter(({ period }) => period < month).map((row) => row.userId);
     const communityTotal = tables.findRow('communityTotals', { period: month });
     const challenge = tables.findRow('challenges', { month });
     return {
       month,
-      riderCount: riderIds.length,
-      newRiderCount: riderIds.filter((userId) => !earlierIds.includes(userId)).length,
+      riderCount: communityTotal?.riderCount ?? 0,
+      newRiderCount: communityTotal?.newRiderCount ?? 0,
       journeyCount: communityTotal?.journeyCount ?? 0,
       communityMeters: communityTotal?.meters ?? 0,
       charityName: challenge?.charityName ?? null,

@@ -1,13 +1,12 @@
 import { TOP_DRAW_MAX_RANK } from '@goodspoke/core';
 
 export function createTotalRepository(tables) {
-  function addDelta(tableName, key, { period, meters, journeyCount }) {
-    const total = tables.findRow(tableName, { ...key, period }) ?? { meters: 0, journeyCount: 0 };
-    tables.upsertRow(
-      tableName,
-      { ...key, period },
-      { meters: total.meters + meters, journeyCount: total.journeyCount + journeyCount },
-    );
+  function addDelta(tableName, ownerKey, { userId, teamId, period, ...increments }) {
+    const key = { ...ownerKey, period };
+    const total = tables.findRow(tableName, key) ?? { meters: 0, journeyCount: 0 };
+    for (const [name, increment] of Object.entries(increments))
+      total[name] = (total[name] ?? 0) + increment;
+    tables.upsertRow(tableName, key, total);
   }
 
   const getCommunityMeters = async (period) =>
@@ -21,11 +20,18 @@ export function createTotalRepository(tables) {
         addDelta('teamTotals', { teamId }, delta);
         addDelta('memberTotals', { teamId, userId }, delta);
       }
+      return tables.listRows('userTotals', (total) =>
+        deltas.some(({ userId, period }) => total.userId === userId && total.period === period),
+      );
     },
     addToCommunity: async (deltas) =>
       deltas.forEach((delta) => addDelta('communityTotals', {}, delta)),
-    addToAnonymous: async (deltas) =>
-      deltas.forEach((delta) => addDelta('anonymousTotals', {}, delta)),
+    findFirstMonth: async (userId, excludedMonths) =>
+      tables
+        .listRows('userTotals', (total) => total.userId === userId && total.meters > 0)
+        .map((total) => total.period)
+        .filter((period) => period !== 'all' && !excludedMonths.includes(period))
+        .sort()[0] ?? null,
     listByUser: async (userId) =>
       tables
         .listRows('userTotals', { userId })
