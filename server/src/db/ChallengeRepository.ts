@@ -54,9 +54,9 @@ export class ChallengeRepository {
     );
   }
 
-  /** Sets `targetReachedAt`, once, for each of `months` whose community total meets its target. */
+  /** At commit, sets `targetReachedAt` once for each of `months` whose community total meets its target. */
   async markReachedTargets(months: Month[], now: string): Promise<void> {
-    await this.sql.executeStatement(
+    await this.sql.executeAtCommit(
       `UPDATE month_challenges SET target_reached_at = $2 FROM community_totals
        WHERE month = ANY($1) AND period = month AND target_reached_at IS NULL AND meters >= target_meters`,
       [months, now],

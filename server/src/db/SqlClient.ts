@@ -12,11 +12,16 @@ function isStatementError(error: unknown): boolean {
   );
 }
 
+// PostgreSQL truncates names to 63 bytes.
+const STATEMENT_NAME_PREFIX_LENGTH = 40;
 // Statement texts are built from constants, so the map stays small.
 const statementNames = new Map<string, string>();
 
+/** Executions send only the name, so it starts like the text to stay recognisable on the wire. */
 function getStatementName(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  const name =
+    statementNames.get(text) ??
+    `${text.trim().slice(0, STATEMENT_NAME_PREFIX_LENGTH)} #${statementNames.size}`;
   statementNames.set(text, name);
   return name;
 }
@@ -35,7 +40,33 @@ export function buildSelectList(tableName: string, fieldNames: readonly string[]
  * connection. Connection failures become 503 errors.
  */
 export class SqlClient {
+  /** Null outside a transaction. */
+  private deferredStatements: [text: string, values: unknown[]][] | null = null;
+
   constructor(private readonly connection: Pool | ClientBase) {}
+
+  async beginTransaction(): Promise<void> {
+    this.deferredStatements = [];
+    await this.executeStatement('BEGIN');
+  }
+
+  /** If a deferred statement fails, PostgreSQL turns the COMMIT into a rollback and this rejects. */
+  async commitTransaction(): Promise<void> {
+    const statements = this.deferredStatements ?? [];
+    await Promise.all([
+      ...statements.map(([text, values]) => this.executeStatement(text, values)),
+      this.executeStatement('COMMIT'),
+    ]);
+  }
+
+  /**
+   * Sends the statement together with COMMIT, so that its locks are held for no round trip. The
+   * transaction's reads do not see its effect. Outside a transaction it runs at once.
+   */
+  async executeAtCommit(text: string, values: unknown[]): Promise<void> {
+    if (this.deferredStatements) this.deferredStatements.push([text, values]);
+    else await this.executeStatement(text, values);
+  }
 
   async queryRows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
     return (await this.runQuery(text, values)).rows as Row[];

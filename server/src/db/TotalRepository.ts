@@ -67,8 +67,9 @@ export class TotalRepository {
     return this.sql.queryRows(ADD_TO_USERS_AND_TEAMS, [JSON.stringify(deltas)]);
   }
 
+  /** Runs at commit, because every upload waits on these rows. */
   async addToCommunity(deltas: CommunityDelta[]): Promise<void> {
-    await this.sql.executeStatement(ADD_TO_COMMUNITY, [JSON.stringify(deltas)]);
+    await this.sql.executeAtCommit(ADD_TO_COMMUNITY, [JSON.stringify(deltas)]);
   }
 
   /** Returns the user's first month with distance, apart from `excludedMonths`. */

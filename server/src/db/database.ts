@@ -31,9 +31,9 @@ async function runTransaction<Result>(
   const sql = new SqlClient(connection);
   let isConnectionBroken = false;
   try {
-    await sql.executeStatement('BEGIN');
+    await sql.beginTransaction();
     const result = await operation(createRepositories(sql));
-    await sql.executeStatement('COMMIT');
+    await sql.commitTransaction();
     return result;
   } catch (error) {
     // Closing a broken connection rolls back without waiting for another query timeout.

@@ -58,8 +58,7 @@ async function addToUserAndTeams(
 
 /**
  * The only writer of user, team and community totals. `journeys` belong to one user. The caller
- * holds the locks of that user and of the journeys' teams. Call it last: every upload waits on the
- * community rows that it locks.
+ * holds the locks of that user and of the journeys' teams.
  */
 export async function updateTotals(
   transaction: Repositories,
@@ -74,8 +73,6 @@ export async function updateTotals(
   const riderCountDeltas = await addToUserAndTeams(transaction, deltas[0].userId, deltas, sign);
   const distanceDeltas = change === 'anonymize' ? deltas.map(toAnonymousDelta) : deltas;
   const periods = [...new Set(deltas.map((delta) => delta.period))];
-  await Promise.all([
-    totals.addToCommunity([...distanceDeltas, ...riderCountDeltas]),
-    change === 'add' ? challenges.markReachedTargets(periods, toIsoString(nowMs)) : null,
-  ]);
+  await totals.addToCommunity([...distanceDeltas, ...riderCountDeltas]);
+  if (change === 'add') await challenges.markReachedTargets(periods, toIsoString(nowMs));
 }
