@@ -1,6 +1,5 @@
 import { PUBLIC_PAGES } from '@goodspoke/core';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAboutLinks } from '../../hooks/useAboutLinks';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
@@ -14,7 +13,7 @@ export function PublicPageLinks(): ReactNode {
   const { openPage, fallback, clearFallback } = useAboutLinks();
   const hasLargeText = useHasLargeText();
   return (
-    <Row justify="center" gap={hasLargeText ? 'lg' : 'sm'} canWrap style={styles.links}>
+    <Row justify="center" gap={hasLargeText ? 'lg' : 'sm'} canWrap rowGap="xs">
       {PAGE_NAMES.map((pageName, index) => (
         <Fragment key={pageName}>
           {index > 0 && !hasLargeText && (
@@ -33,5 +32,3 @@ export function PublicPageLinks(): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ links: { rowGap: 0 } });

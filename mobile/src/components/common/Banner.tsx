@@ -34,7 +34,7 @@ export function Banner({ tone, message, actions, testID }: BannerProps): ReactNo
           <AppText role="alert" aria-live="polite" variant="caption">
             {message}
           </AppText>
-          <Row gap="lg" canWrap style={actions && styles.actions}>
+          <Row gap="lg" rowGap="xs" canWrap style={actions && styles.actions}>
             {actions?.map(({ label, onPress }) => (
               <Touchable key={label} onPress={onPress}>
                 <AppText variant="captionStrong" color="accent">
@@ -55,4 +55,4 @@ export function ErrorBanner({ error }: { error: RequestFailure | null }): ReactN
 }
 
 // The actions' touch targets are taller than their labels and provide the spacing.
-const styles = StyleSheet.create({ actions: { rowGap: 0, marginBottom: -SPACING.sm } });
+const styles = StyleSheet.create({ actions: { marginBottom: -SPACING.sm } });

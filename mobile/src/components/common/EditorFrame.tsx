@@ -15,7 +15,7 @@ interface EditorFrameProps {
   children: ReactNode;
 }
 
-/** The modal screen around a form. It asks before discarding changes. */
+/** The screen around a form. It asks before discarding changes. */
 export function EditorFrame({
   form,
   submitLabel,

@@ -4,6 +4,8 @@ import { SPACING } from '../../styles/theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
+  /** Replaces `gap` vertically, such as between the lines of a wrapping Row. */
+  rowGap?: keyof typeof SPACING;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   /** Takes the remaining space of its parent. */
@@ -12,6 +14,7 @@ interface ColumnProps extends ViewProps {
 
 export function Column({
   gap,
+  rowGap = gap,
   align,
   justify,
   isFlexible,
@@ -21,7 +24,12 @@ export function Column({
   return (
     <View
       style={[
-        { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify },
+        {
+          columnGap: gap && SPACING[gap],
+          rowGap: rowGap && SPACING[rowGap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         isFlexible && styles.flexible,
         style,
       ]}

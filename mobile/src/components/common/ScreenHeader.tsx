@@ -19,7 +19,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** A line above the title. */
   overline?: string;
-  /** `back` for a pushed screen, `close` for a modal. */
+  /** `close` for an editor, `back` otherwise. */
   dismissButton?: keyof typeof DISMISS_BUTTONS;
   headerAction?: ReactNode;
 }

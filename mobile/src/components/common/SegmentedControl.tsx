@@ -23,8 +23,6 @@ export function SegmentedControl<Value extends string>({
   hasEqualSegments,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  // Just under an equal share, so that rounding never wraps the last segment.
-  const widthStyle = hasEqualSegments && ({ minWidth: `${99 / options.length}%` } as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -35,7 +33,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, widthStyle, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualSegments && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -62,5 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   segment: { flexGrow: 1, minWidth: 64, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 
@@ -13,7 +12,7 @@ interface FigureGridProps {
 export function FigureGrid({ figures }: FigureGridProps): ReactNode {
   const hasLargeText = useHasLargeText();
   return (
-    <Row align="flex-start" canWrap style={styles.grid}>
+    <Row align="flex-start" canWrap rowGap="md">
       {figures.map(({ label, value }) => (
         <Column key={label} accessible style={hasLargeText ? styles.fullWidth : styles.halfWidth}>
           <AppText variant="heading">{value}</AppText>
@@ -27,7 +26,6 @@ export function FigureGrid({ figures }: FigureGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: SPACING.md },
   halfWidth: { minWidth: '47%' },
   fullWidth: { width: '100%' },
 });

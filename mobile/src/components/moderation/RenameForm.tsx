@@ -14,7 +14,7 @@ interface RenameFormProps<Values extends FieldValues> {
   testID: string;
 }
 
-/** A modal screen with a single name field. */
+/** An editor with a single name field. */
 export function RenameForm<Values extends FieldValues>({
   form,
   description,

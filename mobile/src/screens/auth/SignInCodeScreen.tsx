@@ -48,7 +48,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         control={form.control}
         name="code"
         label={`${CODE_DIGIT_COUNT}-digit code`}
-        hint="Can’t see it? Look in your junk folder."
+        hint="Can’t see it? Look in your junk mail."
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
