@@ -9,6 +9,19 @@ CREATE TABLE user_totals (
 ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 500);
 CREATE INDEX ON user_totals (period, meters DESC, user_id);
 
+-- A histogram of user_totals, so that a rank counts the entries of one bucket only.
+CREATE TABLE user_total_buckets (
+  period text NOT NULL,
+  min_meters bigint NOT NULL,
+  user_count integer NOT NULL,
+  PRIMARY KEY (period, min_meters)
+) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 500);
+
+-- Truncates to two significant digits.
+CREATE FUNCTION get_bucket_min_meters(meters bigint) RETURNS bigint
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  AS $$ SELECT trunc(meters, 2 - length(meters::text))::bigint $$;
+
 CREATE TABLE team_totals (
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
   period text NOT NULL,

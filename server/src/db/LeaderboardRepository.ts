@@ -1,5 +1,6 @@
 import type { LeaderboardScope, RankOffset } from '@goodspoke/core';
 import type { SqlClient } from './SqlClient';
+import { buildHigherUserCount } from './totalBuckets';
 
 /** Entries are ordered by `meters` descending, then `refId`. */
 export interface LeaderboardSortKey {
@@ -32,6 +33,10 @@ interface EntryPage extends RankOffset {
 
 /** One statement, so that the page, its offset and the current entry come from one snapshot. */
 function buildPageStatement(scope: LeaderboardScope, nameColumn: string): string {
+  const higherCount =
+    scope === 'user'
+      ? buildHigherUserCount('$1', 'entry.meters')
+      : '(SELECT count(*) FROM totals WHERE meters > entry.meters)';
   return `
     WITH totals AS NOT MATERIALIZED (
       SELECT ${scope}_id AS "refId", meters,
@@ -41,11 +46,11 @@ function buildPageStatement(scope: LeaderboardScope, nameColumn: string): string
       SELECT * FROM totals WHERE meters <= $2 AND (meters < $2 OR "refId" > $3)
       ORDER BY meters DESC, "refId" LIMIT $4
     ), first_entry AS MATERIALIZED (
-      SELECT (SELECT count(*) FROM totals WHERE meters > entry.meters) AS higher_count,
+      SELECT ${higherCount} AS higher_count,
         (SELECT count(*) FROM totals WHERE meters = entry.meters AND "refId" < entry."refId") AS tied_count
       FROM (SELECT * FROM page ORDER BY meters DESC, "refId" LIMIT 1) AS entry
     ), current_entry AS (
-      SELECT *, (SELECT count(*) + 1 FROM totals WHERE meters > entry.meters) AS rank
+      SELECT *, ${higherCount} + 1 AS rank
       FROM totals AS entry WHERE "refId" = $5
     )
     SELECT (SELECT coalesce(json_agg(page ORDER BY meters DESC, "refId"), '[]') FROM page) AS entries,

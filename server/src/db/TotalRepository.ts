@@ -1,5 +1,6 @@
 import { type Month, type MonthStanding, TOP_DRAW_MAX_RANK } from '@goodspoke/core';
 import { type SqlClient, toColumnName } from './SqlClient';
+import { buildHigherUserCount, UPDATE_BUCKETS } from './totalBuckets';
 
 export const ALL_TIME_PERIOD = 'all';
 
@@ -55,7 +56,7 @@ function buildUpsert(tableName: string, keyColumns: string, fieldNames = TOTAL_F
 const ADD_TO_USERS_AND_TEAMS = `${WITH_DELTAS},
   team_rows AS (${buildUpsert('team_totals', 'team_id, period')}),
   member_rows AS (${buildUpsert('member_totals', 'team_id, user_id, period')})
-  ${buildUpsert('user_totals', 'user_id, period')} RETURNING ${PERIOD_TOTAL_COLUMNS}`;
+  ${buildUpsert('user_totals', 'user_id, period')} RETURNING user_id AS "userId", ${PERIOD_TOTAL_COLUMNS}`;
 const ADD_TO_COMMUNITY = `${WITH_DELTAS} ${buildUpsert('community_totals', 'period', COMMUNITY_FIELDS)}`;
 
 /** Only `updateTotals` in services/totals.ts calls the `addTo` methods. */
@@ -63,8 +64,11 @@ export class TotalRepository {
   constructor(private readonly sql: SqlClient) {}
 
   /** Returns the new values of the changed user totals. */
-  addToUsersAndTeams(deltas: TotalDelta[]): Promise<PeriodTotal[]> {
-    return this.sql.queryRows(ADD_TO_USERS_AND_TEAMS, [JSON.stringify(deltas)]);
+  async addToUsersAndTeams(deltas: TotalDelta[]): Promise<PeriodTotal[]> {
+    const deltasJson = JSON.stringify(deltas);
+    const totals = await this.sql.queryRows<PeriodTotal>(ADD_TO_USERS_AND_TEAMS, [deltasJson]);
+    await this.sql.executeAtCommit(UPDATE_BUCKETS, [deltasJson, JSON.stringify(totals)]);
+    return totals;
   }
 
   /** Runs at commit, because every upload waits on these rows. */
@@ -112,9 +116,7 @@ export class TotalRepository {
   getMonthStanding(userId: string, month: Month): Promise<MonthStanding> {
     return this.sql.queryRequiredRow(
       `SELECT own.meters,
-         CASE WHEN own.meters > 0 THEN
-           (SELECT count(*) + 1 FROM user_totals WHERE period = $2 AND meters > own.meters)
-         END AS rank,
+         CASE WHEN own.meters > 0 THEN ${buildHigherUserCount('$2', 'own.meters')} + 1 END AS rank,
          (SELECT meters FROM user_totals WHERE period = $2 AND meters > 0
           ORDER BY meters DESC OFFSET ${TOP_DRAW_MAX_RANK - 1} LIMIT 1) AS "cutoffMeters"
        FROM (SELECT coalesce(sum(meters), 0)::bigint AS meters FROM user_totals

@@ -13,7 +13,7 @@ export interface Database extends Repositories {
    * call order, each on a new snapshot. Combine only calls that issue exactly one statement.
    *
    * Lock in this order, or transactions deadlock: the user; every affected team, by id;
-   * memberships, journeys and totals; community totals, by period.
+   * memberships, journeys and totals; rank buckets, then community totals, by period.
    */
   runTransaction<Result>(
     operation: (transaction: Repositories) => Promise<Result>,
