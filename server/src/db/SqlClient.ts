@@ -50,18 +50,15 @@ export class SqlClient {
     await this.executeStatement('BEGIN');
   }
 
-  /** If a deferred statement fails, PostgreSQL turns the COMMIT into a rollback and this rejects. */
   async commitTransaction(): Promise<void> {
     const statements = this.deferredStatements ?? [];
-    await Promise.all([
-      ...statements.map(([text, values]) => this.executeStatement(text, values)),
-      this.executeStatement('COMMIT'),
-    ]);
+    await Promise.all(statements.map(([text, values]) => this.executeStatement(text, values)));
+    await this.executeStatement('COMMIT');
   }
 
   /**
-   * Sends the statement together with COMMIT, so that its locks are held for no round trip. The
-   * transaction's reads do not see its effect. Outside a transaction it runs at once.
+   * Defers the statement to one pipelined batch just before COMMIT, so that its locks are held
+   * briefly. The transaction's reads do not see its effect. Outside a transaction it runs at once.
    */
   async executeAtCommit(text: string, values: unknown[]): Promise<void> {
     if (this.deferredStatements) this.deferredStatements.push([text, values]);
