@@ -88,3 +88,51 @@ test('History pages back to the oldest journey on a new phone', async ({ phone, 
     );
   }).toPass({ intervals: [100], timeout: 60_000 });
 });
+
+test('a dialog ignores a press that arrives as it opens', async ({ phone, rider }) => {
+  await phone.recordRide({ distanceMeters: 1000 });
+  await phone.page.evaluate(() => {
+    new window.MutationObserver((_mutations, observer) => {
+      const button = document.querySelector('[data-testid="dialog-confirm-button"]');
+      button?.click();
+      if (button) observer.disconnect();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await phone.pressButton('Discard');
+  await phone.pressButton('Keep ride');
+  await phone.pressButton('Save');
+  await expect(phone.getByTestId('entry-top20-badge')).toHaveText('Top 20');
+  expect((await rider.getJson('/journeys')).journeys).toHaveLength(1);
+});
+
+test('a split ride credits only the parts that reach the minimum', async ({ phone, rider }) => {
+  await phone.pressButton('Start ride');
+  await expect(phone.getByTestId('live-ride-screen')).toBeVisible();
+  await phone.callSimulator('simulateRide', { distanceMeters: 2000 });
+  await phone.callSimulator('advanceTime', DAY_MS);
+  await phone.callSimulator('simulateRide', { distanceMeters: 300 });
+  await phone.pressButton('Stop');
+  await expect(phone.getByText('saved as 2 rides')).toBeVisible();
+  await expect(phone.getByTestId('journey-trail-distance-text')).toHaveText('2.0');
+  await expect(phone.getByText('0.3 km in a part too short to count')).toBeVisible();
+  await phone.pressButton('Save');
+  await expect
+    .poll(async () => (await rider.getJson('/me/stats')).monthTotals.km)
+    .toBeCloseTo(2, 1);
+});
+
+test('a pending ride shows its deadline, and then that it arrived late', async ({
+  phone,
+  rider,
+}) => {
+  await phone.setAirplaneMode(true);
+  await phone.recordAndSaveRide(1);
+  await phone.openMoreItem('History');
+  await phone.getByTestId('history-journey-card').click();
+  await expect(phone.getByText('Connect by 3 July 2027')).toBeVisible();
+  await phone.callSimulator('advancePastMonthClose');
+  await expect(phone.getByText('June 2027 has closed')).toBeVisible();
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByText('arrived after June 2027 closed')).toBeVisible();
+  expect((await rider.getJson('/me/stats')).totalsByMonth).toEqual([]);
+});

@@ -28,6 +28,7 @@ export function formatJourneyTitle({ startPlace, endPlace }: EndPlaces): string 
 /** "0.9 km off the trail, 0.3 km weak GPS", or an empty string if everything counted. */
 export function formatUncountedCauses(
   uncountedKm: number,
+  shortPartKm: number,
   getCauseMeters: (cause: UncountedCause) => number,
   unit: DistanceUnit,
 ): string {
@@ -40,7 +41,7 @@ export function formatUncountedCauses(
     label: 'GPS drift',
     km: causes.reduce((km, cause) => km - cause.km, uncountedKm),
   };
-  return [...causes, remainder]
+  return [...causes, remainder, { label: 'in a part too short to count', km: shortPartKm }]
     .filter(({ km }) => convertKmToUnit(km, unit) >= MIN_LISTED_DISTANCE)
     .map(({ label, km }) => `${formatDistance(km, unit)} ${label}`)
     .join(', ');

@@ -21,6 +21,8 @@ interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Disables the button without changing its appearance. */
+  ignoresPresses?: boolean;
   testID?: string;
 }
 
@@ -31,6 +33,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  ignoresPresses = false,
   testID,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +44,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || ignoresPresses}
       onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && isFilled && styles.disabled]}
       testID={testID}

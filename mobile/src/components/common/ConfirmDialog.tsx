@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Column } from './Layout';
+
+/** The confirm button can appear under the finger, where a double tap would press it. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface ConfirmDialogProps {
   title: string;
@@ -28,6 +32,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactNode {
+  const canConfirm = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
   const confirmation = useAsyncAction(async () => {
     await onConfirm();
     onClose();
@@ -41,6 +46,7 @@ export function ConfirmDialog({
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           isLoading={confirmation.isRunning}
+          ignoresPresses={!canConfirm}
           onPress={confirmation.runAction}
           testID="dialog-confirm-button"
         />

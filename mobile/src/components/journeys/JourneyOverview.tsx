@@ -20,14 +20,16 @@ export function JourneyOverview({ journeys }: { journeys: LocalJourney[] }): Rea
     journeys.reduce((sum, journey) => sum + getValue(journey), 0);
   const sumCause = (cause: UncountedCause): number =>
     sumJourneys((journey) => journey.localDetail?.uncountedMeters[cause] ?? 0);
-  const trailKm = sumJourneys((journey) => journey.trailKm);
+  const onTrailKm = sumJourneys((journey) => journey.trailKm);
   const totalKm = sumJourneys((journey) => journey.totalKm);
   const creditedKm = sumJourneys((journey) =>
     journey.status === 'rejected' ? 0 : journey.trailKm,
   );
+  // A rejected ride shows its measured distance, with a banner that explains the rejection.
+  const trailKm = creditedKm || onTrailKm;
   const uncountedText =
     journeys.every((journey) => journey.localDetail) &&
-    formatUncountedCauses(totalKm - trailKm, sumCause, units);
+    formatUncountedCauses(totalKm - onTrailKm, onTrailKm - trailKm, sumCause, units);
 
   return (
     <>

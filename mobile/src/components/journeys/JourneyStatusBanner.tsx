@@ -1,27 +1,39 @@
 import {
   convertMetersToKm,
   getMonth,
+  getMonthCloseMs,
+  isMonthClosed,
   type Journey,
   MIN_CREDIT_METERS,
+  type Month,
   REJECT_REASONS,
 } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import type { LocalJourney } from '../../offline/localJourney';
-import { formatMonthAndYear } from '../../utils/formatDate';
+import { formatDate, formatMonthAndYear } from '../../utils/formatDate';
 import { formatDistance } from '../../utils/formatNumber';
 import { Banner } from '../common/Banner';
+
+function describeUploadDeadline(month: Month, nowMs: number): string {
+  return isMonthClosed(month, nowMs)
+    ? `${formatMonthAndYear(month)} has closed, so it will count in all-time totals only.`
+    : `Connect by ${formatDate(getMonthCloseMs(month) - 1)} for it to count in its month.`;
+}
 
 /** Explains why a journey does not count, or not yet. Renders nothing for one that counts in full. */
 export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourney }): ReactNode {
   const { uploadQueue } = useServices();
   const unit = useDistanceUnit();
+  const nowMs = useNow();
+  const month = getMonth(Date.parse(journey.startedAt));
   if (journey.status === 'pending_upload') {
     return (
       <Banner
         tone="warning"
-        message="Waiting to upload. This ride is safe on your phone and will count once you’re connected."
+        message={`Waiting to upload. This ride is safe on your phone. ${describeUploadDeadline(month, nowMs)}`}
         actions={[{ label: 'Upload now', onPress: () => void uploadQueue.retryNow() }]}
       />
     );
@@ -32,7 +44,7 @@ export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourn
     return (
       <Banner
         tone="danger"
-        message={`${journey.rejectReason}. A ride needs at least ${formatDistance(minCreditKm, unit)} of cycling on the trail to count.`}
+        message={`${journey.rejectReason}. A ride needs at least ${formatDistance(minCreditKm, unit)} on the trail, at cycling speed and with a good GPS signal.`}
       />
     );
   }
@@ -42,7 +54,7 @@ export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourn
     journey.isLateUpload && (
       <Banner
         tone="warning"
-        message={`This ride arrived after ${formatMonthAndYear(getMonth(Date.parse(journey.startedAt)))} closed, so it counts in all-time totals only.`}
+        message={`This ride arrived after ${formatMonthAndYear(month)} closed, so it counts in all-time totals only.`}
       />
     )
   );
