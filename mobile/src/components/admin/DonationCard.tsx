@@ -1,4 +1,4 @@
-import type { AdminMonth } from '@goodspoke/core';
+import { type AdminMonth, computeOutstandingGbp } from '@goodspoke/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../utils/formatDate';
@@ -10,8 +10,17 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
 import { Row } from '../common/Layout';
+import { RemovedDistanceNote } from './RemovedDistanceNote';
 
-function getStatusBadge({ payment, targetReachedAt, isClosed }: AdminMonth): BadgeProps {
+function getStatusBadge(adminMonth: AdminMonth): BadgeProps {
+  const { payment, targetReachedAt, isClosed } = adminMonth;
+  const outstandingGbp = computeOutstandingGbp(adminMonth);
+  if (payment && outstandingGbp > 0)
+    return {
+      label: `${formatMoney(outstandingGbp)} still due`,
+      icon: 'clock-alert-outline',
+      color: 'warning',
+    };
   if (payment) return { label: 'Paid', icon: 'check-circle', color: 'accent' };
   if (targetReachedAt)
     return { label: 'Target reached, payment due', icon: 'clock-alert-outline', color: 'warning' };
@@ -25,9 +34,9 @@ function getStatusBadge({ payment, targetReachedAt, isClosed }: AdminMonth): Bad
 /** Renders nothing for a month without a target. */
 export function DonationCard({ adminMonth }: { adminMonth: AdminMonth }): ReactNode {
   const navigation = useNavigation();
-  const { month, donationGbp, ratePerKm, payment, targetReachedAt, isClosed } = adminMonth;
+  const { month, donationGbp, ratePerKm, payment, isClosed } = adminMonth;
   if (donationGbp === null || ratePerKm === null) return null;
-  const isDue = targetReachedAt !== null && !payment;
+  const isDue = computeOutstandingGbp(adminMonth) > 0;
   return (
     <Card testID="admin-month-donation-card">
       <Row justify="space-between" canWrap>
@@ -42,6 +51,7 @@ export function DonationCard({ adminMonth }: { adminMonth: AdminMonth }): ReactN
           ? `${formatMoney(payment.amountGbp)} paid on ${formatDate(Date.parse(payment.paymentDate))}. Reference: ${payment.paymentReference}`
           : `£${formatExactPounds(ratePerKm)} for each kilometre of the target.`}
       </AppText>
+      {adminMonth.targetReachedAt !== null && <RemovedDistanceNote {...adminMonth} />}
       {(isDue || isClosed || payment) && (
         <Button
           variant={isDue ? 'primary' : 'secondary'}

@@ -9,6 +9,7 @@ import {
   formatNumber,
   formatProgressValue,
 } from '../../utils/formatNumber';
+import { RemovedDistanceNote } from '../admin/RemovedDistanceNote';
 import { AppText } from '../common/AppText';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -53,6 +54,7 @@ export function ReportMonthCard({ row, nowMs }: { row: ReportRow; nowMs: number 
           </Column>
         )}
       </Column>
+      {row.isTargetReached && <RemovedDistanceNote {...row} />}
       <FigureGrid
         figures={[
           { label: 'Riders', value: formatNumber(row.riderCount) },
