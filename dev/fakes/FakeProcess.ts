@@ -39,6 +39,7 @@ export class FakeProcess {
         subscribe: (listener) => this.guardSubscription(() => connectivity.subscribe(listener)),
       },
       lifecycle: {
+        ...lifecycle,
         subscribeToResume: (listener) =>
           this.guardSubscription(() => lifecycle.subscribeToResume(listener)),
       },

@@ -52,7 +52,14 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     connectivity: network,
     fetch: (url, requestOptions) => network.sendRequest(url, requestOptions),
     resumeEvents,
-    lifecycle: { subscribeToResume: (listener) => resumeEvents.subscribe(listener) },
+    lifecycle: {
+      subscribeToResume: (listener) => resumeEvents.subscribe(listener),
+      // The simulated app is always visible.
+      subscribeToVisibility: (listener) => {
+        listener(true);
+        return () => undefined;
+      },
+    },
     sharedTexts,
     shareSheet: {
       shareText: (text) => {

@@ -13,6 +13,7 @@ import type { DeviceClock, PlatformServices } from '../platform/PlatformServices
 import { createBackgroundService } from './backgroundService';
 import { createConnectivity } from './connectivity';
 import { createFilePicker } from './filePicker';
+import { createLifecycle } from './lifecycle';
 import { createLocationProvider, type FusedLocationModule } from './locationProvider';
 import { createMapView } from './map/createMapView';
 import { createNotifier } from './notifier';
@@ -50,15 +51,7 @@ export function createNativePlatform(): PlatformServices {
     storage: AsyncStorage,
     secureStorage: createSecureStorage(Keychain),
     connectivity: createConnectivity(NetInfo),
-    lifecycle: {
-      subscribeToResume: (listener) => {
-        const subscription = AppState.addEventListener(
-          'change',
-          (state) => state === 'active' && listener(),
-        );
-        return () => subscription.remove();
-      },
-    },
+    lifecycle: createLifecycle(AppState),
     filePicker: createFilePicker(DocumentPicker),
     shareSheet: { shareText: async (message) => void (await Share.share({ message })) },
     linkOpener: { openUrl: async (url) => void (await Linking.openURL(url)) },

@@ -36,6 +36,8 @@ export interface Connectivity {
 export interface AppLifecycle {
   /** Calls `listener` each time the app returns to the foreground. */
   subscribeToResume(listener: () => void): Unsubscribe;
+  /** Calls `listener` with the current state and then on each change. */
+  subscribeToVisibility(listener: (isInForeground: boolean) => void): Unsubscribe;
 }
 
 export interface PickedFile {
