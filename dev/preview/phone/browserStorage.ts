@@ -41,3 +41,11 @@ export async function openBrowserDatabase(): Promise<{
   );
   return { database, saveDatabase };
 }
+
+/** Two tabs would overwrite each other's database, so a tab holds this lock until it closes. */
+export async function lockBrowserStorage(onBlocked: () => void): Promise<void> {
+  if ((await navigator.locks.query()).held?.length) onBlocked();
+  await new Promise<void>((resolve) => {
+    void navigator.locks.request('storage', () => new Promise(() => resolve()));
+  });
+}
