@@ -47,6 +47,8 @@ export class UserRepository {
 
   /** Takes the lock that `deleteById` needs. Upgrading a weaker lock later would break the lock order. */
   async lockForDeletion(userId: string): Promise<void> {
+    // Deletions run one at a time: two that anonymise the same redraw or audit log row can deadlock.
+    await this.sql.executeStatement("SELECT pg_advisory_xact_lock('users'::regclass::bigint)");
     await this.sql.executeStatement('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
   }
 

@@ -2,6 +2,8 @@ import {
   convertMetersToKm,
   findRejectReason,
   getMonth,
+  getMonthCloseMs,
+  HOUR_MS,
   isMonthClosed,
   type Journey,
   JOURNEY_PAGE_SIZE,
@@ -85,6 +87,10 @@ export async function uploadJourney(
         userMessage: 'This ride was deleted.',
       });
     }
+
+    // An on-time upload can commit after the close, so a draw must wait for it.
+    const msUntilClose = getMonthCloseMs(month) - dependencies.clock.getTimeMs();
+    if (msUntilClose > 0 && msUntilClose < HOUR_MS) await transaction.draws.lockDraws();
 
     const nowMs = dependencies.clock.getTimeMs();
     const rejectReason =

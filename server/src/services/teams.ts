@@ -94,7 +94,10 @@ export async function loadTeamDetails(
 export async function getCurrentTeam({ database, clock }: Dependencies, user: User): Promise<Team> {
   const team = user.teamId === null ? null : await database.teams.findById(user.teamId);
   if (!team) throw createNoTeamError(user);
-  return loadTeamDetails(database, team, clock.getTimeMs());
+  const details = await loadTeamDetails(database, team, clock.getTimeMs());
+  // `user.teamId` was read before `team`, so `joinCode` may be the one issued on the user's removal.
+  if (!details.members.some((member) => member.userId === user.id)) throw createNoTeamError(user);
+  return details;
 }
 
 export function createTeam(
