@@ -136,3 +136,31 @@ test('a pending ride shows its deadline, and then that it arrived late', async (
   await expect(phone.getByText('arrived after June 2027 closed')).toBeVisible();
   expect((await rider.getJson('/me/stats')).totalsByMonth).toEqual([]);
 });
+
+test('a ride rejected for overlap counts after the other is deleted, also offline', async ({
+  api,
+  phone,
+  rider,
+}) => {
+  const shortUpload = buildJourneyUpload(api.clock.getTimeMs() + 300_000, { distanceMeters: 800 });
+  await rider.post('/journeys', shortUpload).expect(201);
+  await phone.recordAndSaveRide(4);
+  await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('0.8 km');
+  await phone.openMoreItem('History');
+  const getCard = (hasText) => phone.getByTestId('history-journey-card').filter({ hasText });
+
+  await getCard('Synced').click();
+  await phone.setAirplaneMode(true);
+  await phone.pressButton('Delete ride');
+  await phone.confirmDialog();
+  await getCard('Overlaps another ride').click();
+  await phone.pressButton('Upload again');
+  await expect(getCard('Waiting to upload')).toBeVisible();
+  await phone.pressButton('Back');
+  await phone.openTab('Dashboard');
+  await expect(phone.getByText('Totals will update once you’re connected')).toBeVisible();
+
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByTestId('dashboard-month-distance-text')).toHaveText('4.0 km');
+  expect((await rider.getJson('/journeys')).journeys).toHaveLength(1);
+});

@@ -37,6 +37,20 @@ function bindJourney(journey: Omit<LocalJourney, 'localDetail'>, isOnServer: boo
   ];
 }
 
+function buildLocalInsert({ localDetail, ...journey }: LocalJourney): SqlStatement {
+  return [
+    'INSERT OR IGNORE INTO journeys VALUES (?, ?, ?, ?, ?, ?, ?)',
+    [...bindJourney(journey, false), JSON.stringify(localDetail)],
+  ];
+}
+
+function buildQueuedDeletion(userId: string, journeyId: string): SqlStatement[] {
+  return [
+    ['DELETE FROM journeys WHERE id = ? AND user_id = ?', [journeyId, userId]],
+    ['INSERT OR IGNORE INTO queued_deletions VALUES (?, ?)', [journeyId, userId]],
+  ];
+}
+
 /** Keeps the local detail, and skips a journey whose deletion is queued. */
 function buildServerUpsert(journey: Journey): SqlStatement {
   return [
@@ -82,10 +96,7 @@ export class JourneyRepository {
   /** Atomically replaces a recording and its points with its journeys. */
   insertFromRecording(recordingId: string, journeys: LocalJourney[]): Promise<void> {
     return this.applyChanges([
-      ...journeys.map(({ localDetail, ...journey }): SqlStatement => [
-        'INSERT OR IGNORE INTO journeys VALUES (?, ?, ?, ?, ?, ?, ?)',
-        [...bindJourney(journey, false), JSON.stringify(localDetail)],
-      ]),
+      ...journeys.map(buildLocalInsert),
       ...buildRecordingDeletion(recordingId),
     ]);
   }
@@ -139,9 +150,14 @@ export class JourneyRepository {
 
   /** Queues the deletion even for a pending journey, whose upload may already have reached the server. */
   queueDeletion(userId: string, journeyId: string): Promise<void> {
+    return this.applyChanges(buildQueuedDeletion(userId, journeyId));
+  }
+
+  /** Atomically replaces a journey with a pending copy. The server evaluates only a new id again. */
+  queueReupload(journey: LocalJourney, newId: string): Promise<void> {
     return this.applyChanges([
-      ['DELETE FROM journeys WHERE id = ? AND user_id = ?', [journeyId, userId]],
-      ['INSERT OR IGNORE INTO queued_deletions VALUES (?, ?)', [journeyId, userId]],
+      ...buildQueuedDeletion(journey.userId, journey.id),
+      buildLocalInsert({ ...journey, id: newId, status: 'pending_upload', rejectReason: null }),
     ]);
   }
 

@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Heading } from '../common/Heading';
 import { Row } from '../common/Layout';
 import { PendingDistance } from '../stats/PendingDistance';
+import { QueuedDeletionNote } from '../stats/QueuedDeletionNote';
 import { EntryBadges } from './EntryBadges';
 
 interface MonthCardProps {
@@ -24,6 +25,7 @@ export function MonthCard({ month, entryStatus }: MonthCardProps): ReactNode {
           {formatDistance(entryStatus.monthKm, unit)}
         </AppText>
       </Row>
+      <QueuedDeletionNote />
       <PendingDistance month={month} testID="dashboard-pending-distance-text" />
       <EntryBadges entryStatus={entryStatus} />
     </Card>

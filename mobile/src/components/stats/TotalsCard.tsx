@@ -8,6 +8,7 @@ import { Heading } from '../common/Heading';
 import { Column, Row } from '../common/Layout';
 import { SavingsRow } from '../journeys/SavingsRow';
 import { PendingDistance } from './PendingDistance';
+import { QueuedDeletionNote } from './QueuedDeletionNote';
 
 interface TotalsCardProps {
   title: string;
@@ -35,6 +36,7 @@ export function TotalsCard({ title, totals, month, testIdPrefix }: TotalsCardPro
           </AppText>
         )}
       </Row>
+      <QueuedDeletionNote />
       <PendingDistance month={month} />
       {totals && <SavingsRow savings={totals} />}
     </Card>

@@ -6,6 +6,7 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { JourneyOverview } from '../../components/journeys/JourneyOverview';
 import { JourneyStatusBanner } from '../../components/journeys/JourneyStatusBanner';
+import { OverlapCard } from '../../components/journeys/OverlapCard';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
 import { useNow } from '../../hooks/useNow';
@@ -53,6 +54,7 @@ export function JourneyDetailScreen({ route }: ScreenProps<'JourneyDetail'>): Re
       testID="journey-detail-screen"
     >
       <JourneyStatusBanner journey={journey} />
+      <OverlapCard journey={journey} />
       <JourneyOverview journeys={journeys} />
       <Button
         variant="dangerText"

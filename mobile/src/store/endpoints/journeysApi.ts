@@ -1,3 +1,4 @@
+import { v4 as createRandomUuid } from 'uuid';
 import type { JourneySortKey } from '../../offline/JourneyRepository';
 import type { LocalJourney } from '../../offline/localJourney';
 import { downloadHistoryPage, type HistoryPosition } from '../../sync/downloadHistoryPage';
@@ -51,6 +52,23 @@ const journeysApi = baseApi.injectEndpoints({
         ),
       providesTags: ['LocalJourneys'],
     }),
+    countQueuedDeletions: builder.query<number, void>({
+      queryFn: (_argument, queryApi) =>
+        runUserQuery(
+          queryApi,
+          async ({ services, userId }) =>
+            (await services.journeys.listQueuedDeletionIds(userId)).length,
+        ),
+      providesTags: ['LocalJourneys'],
+    }),
+    reuploadJourney: builder.mutation<null, LocalJourney>({
+      queryFn: (journey, queryApi) =>
+        runUserQuery(queryApi, async ({ services }) => {
+          await services.journeys.queueReupload(journey, createRandomUuid());
+          void services.uploadQueue.retryNow();
+          return null;
+        }),
+    }),
     deleteJourney: builder.mutation<null, string>({
       queryFn: (journeyId, queryApi) =>
         runUserQuery(queryApi, async ({ services, userId }) => {
@@ -67,5 +85,7 @@ export const {
   useDownloadHistoryInfiniteQuery,
   useListPendingJourneysQuery,
   useGetJourneyQuery,
+  useCountQueuedDeletionsQuery,
+  useReuploadJourneyMutation,
   useDeleteJourneyMutation,
 } = journeysApi;
