@@ -13,6 +13,7 @@ import {
   toIsoString,
   toUkMoment,
 } from '@goodspoke/core';
+import type { Repositories } from '../db/repositories';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { runAdminTransaction } from './adminTransaction';
@@ -67,6 +68,15 @@ export async function listAdminMonths(dependencies: Dependencies): Promise<Admin
   return { months: months.reverse(), dueTasks };
 }
 
+async function assertUnpaid({ donations }: Repositories, month: Month): Promise<void> {
+  if ((await donations.listDonations()).every((donation) => donation.month !== month)) return;
+  throw new ApiError(409, {
+    code: 'donation_paid',
+    message: `targetKm would clear targetReachedAt of month ${month}, which has a payment`,
+    userMessage: 'This donation has been paid, so the target can’t go above what riders reached.',
+  });
+}
+
 /** Evaluates the target at once. Only raising it above the total clears `targetReachedAt`. */
 export function saveChallenge(
   dependencies: Dependencies,
@@ -83,6 +93,8 @@ export function saveChallenge(
       storedChallenge && targetMeters <= Math.max(storedChallenge.targetMeters, communityMeters)
         ? storedChallenge.targetReachedAt
         : null;
+    if (storedChallenge?.targetReachedAt && !targetReachedAt)
+      await assertUnpaid(transaction, month);
     await challenges.upsertChallenge({
       month,
       targetMeters,

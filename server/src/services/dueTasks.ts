@@ -1,8 +1,14 @@
-import { addMonths, type AdminMonth, type DueTask, type Month } from '@goodspoke/core';
+import {
+  addMonths,
+  type AdminMonth,
+  computeOutstandingGbp,
+  type DueTask,
+  type Month,
+} from '@goodspoke/core';
 
 /** Returns what an organiser has yet to do for one month. */
 export function listDueTasks(adminMonth: AdminMonth, currentMonth: Month): DueTask[] {
-  const { month, donationGbp, charityName } = adminMonth;
+  const { month, charityName } = adminMonth;
   const isSetupDue = month === currentMonth || month === addMonths(currentMonth, 1);
   const tasks: DueTask[] = [];
   if (isSetupDue && adminMonth.targetKm === null) tasks.push({ kind: 'set_target', month });
@@ -11,7 +17,8 @@ export function listDueTasks(adminMonth: AdminMonth, currentMonth: Month): DueTa
     if (adminMonth.isClosed && prizeCount > 0 && drawnAt === null)
       tasks.push({ kind: 'run_draw', month, draw });
   }
-  if (adminMonth.targetReachedAt && !adminMonth.payment && donationGbp && charityName)
+  const donationGbp = computeOutstandingGbp(adminMonth);
+  if (donationGbp > 0 && charityName)
     tasks.push({ kind: 'record_donation', month, donationGbp, charityName });
   return tasks;
 }

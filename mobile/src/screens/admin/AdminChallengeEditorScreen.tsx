@@ -59,7 +59,7 @@ function ChallengeForm({ month, template, onSaved }: ChallengeFormProps): ReactN
       {template?.month === month && template.targetReachedAt !== null && (
         <Banner
           tone="warning"
-          message="Riders have already reached this target. If you raise it above their total, they’ll need to reach it again."
+          message="Riders have already reached this target. If you raise it above their total, the donation will no longer be due."
         />
       )}
       <FormField control={control} name="targetKm" label="Target (km)" inputMode="decimal" />
