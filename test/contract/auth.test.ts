@@ -45,6 +45,11 @@ describeContract('authentication', (api) => {
     await verifyCode(code).expect(401);
   });
 
+  test('a burst of verifications without a code does not block sign-in', async () => {
+    await Promise.all(Array.from({ length: 60 }, () => verifyCode('000000')));
+    await verifyCode(await requestCode(api, EMAIL)).expect(200);
+  });
+
   test('returns 429 after 20 wrong codes across resends', async () => {
     for (let codeIndex = 0; codeIndex < 4; codeIndex++) {
       const code = await requestCode(api, EMAIL);

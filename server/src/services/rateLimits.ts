@@ -12,14 +12,17 @@ function formatDelay(delaySeconds: number): string {
 
 /** Counts one operation for `key`, and throws a 429 error above the limit. */
 export async function consumeRateLimit(
-  { rateLimiters, config }: Dependencies,
+  dependencies: Dependencies,
   name: RateLimitName,
   key: string,
 ): Promise<void> {
+  const { rateLimiters, config } = dependencies;
   try {
     await rateLimiters[name].consume(computeKeyedHash(config, name, key));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw createDatabaseUnavailableError(rejection);
+    // The limiter also counts refused operations, so a burst would outlast the others' refunds.
+    await refundRateLimit(dependencies, name, key);
     const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
     throw new ApiError(429, {
       code: 'rate_limited',
