@@ -15,6 +15,9 @@ const WEIGHT_MESSAGE = `Enter your weight in kilograms, between ${MIN_WEIGHT_KG}
 export const trackingModeSchema = z.enum(['off', 'manual', 'auto']);
 export type TrackingMode = z.infer<typeof trackingModeSchema>;
 
+/** Shown for a user who has not completed Profile setup. */
+export const DEFAULT_DISPLAY_NAME = 'New rider';
+
 export const displayNameSchema = createTextSchema({
   label: 'The name',
   minLength: 2,

@@ -1,6 +1,7 @@
 import { type Coordinate, measureDistanceMeters } from './geometry';
 
 const MAX_PLACE_DISTANCE_METERS = 3000;
+const MAX_TOWN_OFFSET_METERS = 1000;
 
 export interface Place extends Coordinate {
   name: string;
@@ -25,18 +26,31 @@ export interface EndPlaces {
   endPlace: string | null;
 }
 
+function findNearestCandidate<Candidate extends Coordinate>(
+  origin: Coordinate,
+  candidates: readonly Candidate[],
+  maxMeters: number,
+): Candidate | undefined {
+  return candidates
+    .map((candidate) => ({ candidate, meters: measureDistanceMeters(origin, candidate) }))
+    .filter(({ meters }) => meters <= maxMeters)
+    .sort((left, right) => left.meters - right.meters)[0]?.candidate;
+}
+
 function findNearestPlaceName(coordinate: Coordinate | undefined): string | null {
   if (!coordinate) return null;
-  const [nearest] = PLACES.map((candidate) => ({
-    name: candidate.name,
-    meters: measureDistanceMeters(coordinate, candidate),
-  }))
-    .filter(({ meters }) => meters <= MAX_PLACE_DISTANCE_METERS)
-    .sort((left, right) => left.meters - right.meters);
-  return nearest?.name ?? null;
+  return findNearestCandidate(coordinate, PLACES, MAX_PLACE_DISTANCE_METERS)?.name ?? null;
 }
 
 /** Names the nearest town or village to each end of `path`. */
 export function findEndPlaces(path: readonly Coordinate[]): EndPlaces {
   return { startPlace: findNearestPlaceName(path[0]), endPlace: findNearestPlaceName(path.at(-1)) };
+}
+
+/** Returns each town that the trail passes, at the nearest of `vertices`. */
+export function listTrailTowns(vertices: readonly Coordinate[]): Place[] {
+  return PLACES.filter(({ kind }) => kind === 'town').flatMap((town) => {
+    const vertex = findNearestCandidate(town, vertices, MAX_TOWN_OFFSET_METERS);
+    return vertex ? { ...town, ...vertex } : [];
+  });
 }

@@ -14,6 +14,7 @@ export interface Database extends Repositories {
    *
    * Lock in this order, or transactions deadlock: the user; every affected team, by id;
    * memberships, journeys and totals; rank buckets, then community totals, by period.
+   * Prize writes lock the admin, then `lockDraws`, then entrants, then prizes.
    */
   runTransaction<Result>(
     operation: (transaction: Repositories) => Promise<Result>,

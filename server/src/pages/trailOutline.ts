@@ -2,15 +2,13 @@ import {
   type Coordinate,
   createProjection,
   decodePolyline,
-  measureDistanceMeters,
-  PLACES,
+  listTrailTowns,
   type PlanarPoint,
   roundToDecimals,
   simplifyLine,
   type Trail,
 } from '@goodspoke/core';
 
-const MAX_TOWN_OFFSET_METERS = 1000;
 // In SVG user units. The margin leaves room for town labels.
 const VIEW_SIZE = 360;
 const MARGIN = { x: 92, y: 16 };
@@ -28,13 +26,6 @@ function measureRange(values: number[]): { center: number; extent: number } {
   const min = values.reduce((left, right) => Math.min(left, right));
   const max = values.reduce((left, right) => Math.max(left, right));
   return { center: (min + max) / 2, extent: max - min };
-}
-
-function findNearestVertex(vertices: Coordinate[], town: Coordinate): Coordinate | undefined {
-  return vertices
-    .map((vertex) => ({ vertex, meters: measureDistanceMeters(town, vertex) }))
-    .filter(({ meters }) => meters <= MAX_TOWN_OFFSET_METERS)
-    .sort((left, right) => left.meters - right.meters)[0]?.vertex;
 }
 
 function buildTrailOutline({ segments }: Trail): TrailOutline {
@@ -65,10 +56,7 @@ function buildTrailOutline({ segments }: Trail): TrailOutline {
       )
       .map((line) => `M${line.map(({ x, y }) => `${x},${y}`).join(' ')}`)
       .join(''),
-    towns: PLACES.filter(({ kind }) => kind === 'town').flatMap((town) => {
-      const vertex = findNearestVertex(vertices, town);
-      return vertex ? { name: town.name, ...convertToView(vertex) } : [];
-    }),
+    towns: listTrailTowns(vertices).map((town) => ({ name: town.name, ...convertToView(town) })),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   assignRanks,
   convertMetersToKm,
+  DEFAULT_DISPLAY_NAME,
   getMonth,
   LEADERBOARD_PAGE_SIZE,
   type LeaderboardFilter,
@@ -13,8 +14,6 @@ import type { LeaderboardSortKey, RankedEntry } from '../db/LeaderboardRepositor
 import { ALL_TIME_PERIOD } from '../db/TotalRepository';
 import type { Dependencies } from '../dependencies';
 import { buildPage } from './pagination';
-
-const DEFAULT_DISPLAY_NAME = 'New rider';
 
 function toLeaderboardRow(
   filter: LeaderboardFilter,

@@ -1,4 +1,4 @@
-import { decodePolyline, measureDistanceMeters, PLACES } from '@goodspoke/core';
+import { decodePolyline, listTrailTowns } from '@goodspoke/core';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../styles/theme';
@@ -6,7 +6,6 @@ import { createThemedStyles } from '../../styles/useTheme';
 import type { Projection, Viewport } from '../../utils/mapGeometry';
 import { AppText } from '../common/AppText';
 
-const MAX_TOWN_OFFSET_METERS = 1000;
 const MARKER_SIZE = 10;
 
 interface TownMarkersProps {
@@ -22,22 +21,13 @@ export const TownMarkers = memo(function MemoizedTownMarkers({
   viewport,
 }: TownMarkersProps): ReactNode {
   const styles = useStyles();
-  const towns = useMemo(() => {
-    const vertices = trailPolylines.flatMap(decodePolyline);
-    return PLACES.filter(({ kind }) => kind === 'town').flatMap((town) => {
-      const vertex = vertices.reduce((nearest, candidate) =>
-        measureDistanceMeters(town, candidate) < measureDistanceMeters(town, nearest)
-          ? candidate
-          : nearest,
-      );
-      return measureDistanceMeters(town, vertex) <= MAX_TOWN_OFFSET_METERS
-        ? { name: town.name, vertex }
-        : [];
-    });
-  }, [trailPolylines]);
+  const towns = useMemo(
+    () => listTrailTowns(trailPolylines.flatMap(decodePolyline)),
+    [trailPolylines],
+  );
 
-  return towns.map(({ name, vertex }) => {
-    const { x, y } = viewport.convertToScreen(projection(vertex));
+  return towns.map(({ name, lat, lon }) => {
+    const { x, y } = viewport.convertToScreen(projection({ lat, lon }));
     return (
       <View
         key={name}
@@ -55,7 +45,7 @@ export const TownMarkers = memo(function MemoizedTownMarkers({
 const useStyles = createThemedStyles((colors) => ({
   town: { position: 'absolute', width: 120 },
   // South-east of the marker, which is clear of the line at every town.
-  label: { position: 'absolute', left: 16, top: 6 },
+  label: { position: 'absolute', left: 21, top: 6 },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,

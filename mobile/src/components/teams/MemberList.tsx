@@ -1,6 +1,7 @@
 import {
   convertKmToMeters,
   convertMetersToKm,
+  DEFAULT_DISPLAY_NAME,
   MAX_TEAM_MEMBER_COUNT,
   type Team,
   type TeamMember,
@@ -27,7 +28,7 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 function getMemberName({ displayName }: TeamMember): string {
-  return displayName ?? 'New rider';
+  return displayName ?? DEFAULT_DISPLAY_NAME;
 }
 
 function computeFormerMembersKm(team: Team, field: DistanceField): number {

@@ -1,3 +1,4 @@
+import { DEFAULT_DISPLAY_NAME } from '@goodspoke/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -51,7 +52,7 @@ export function AdminRiderDetailScreen({
   const { displayName } = user;
   return (
     <Screen
-      title={displayName ?? 'No name yet'}
+      title={displayName ?? DEFAULT_DISPLAY_NAME}
       overline={user.role === 'admin' ? 'Organiser' : 'Rider'}
       dismissButton="back"
       headerAction={

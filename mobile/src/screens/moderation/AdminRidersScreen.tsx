@@ -1,3 +1,4 @@
+import { DEFAULT_DISPLAY_NAME } from '@goodspoke/core';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
@@ -30,7 +31,7 @@ export function AdminRidersScreen({ navigation }: ScreenProps<'AdminRiders'>): R
         }
         renderCard={(user) => (
           <SearchResultCard
-            title={user.displayName ?? 'No name yet'}
+            title={user.displayName ?? DEFAULT_DISPLAY_NAME}
             subtitle={user.email}
             facts={[
               user.role === 'admin' ? 'Organiser' : null,

@@ -1,3 +1,4 @@
+import { DEFAULT_DISPLAY_NAME } from '@goodspoke/core';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
@@ -35,7 +36,7 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
         renderCard={({ id: teamId, name, captainName, memberCount, allTimeKm }) => (
           <SearchResultCard
             title={name}
-            subtitle={`Captain: ${captainName ?? 'no name yet'}`}
+            subtitle={`Captain: ${captainName ?? DEFAULT_DISPLAY_NAME}`}
             facts={[formatCount(memberCount, 'rider'), formatDistance(allTimeKm, unit)]}
             actionIcon="pencil-outline"
             onPress={() => navigation.navigate('AdminTeamRename', { teamId, name })}
