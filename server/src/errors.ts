@@ -30,7 +30,7 @@ export function createDatabaseUnavailableError(cause: unknown): ApiError {
   return new ApiError(503, {
     code: 'database_unavailable',
     message: 'PostgreSQL is unreachable',
-    userMessage: "Goodspoke isn't available just now. Please try again in a few minutes.",
+    userMessage: 'Goodspoke isn’t available just now. Please try again in a few minutes.',
     cause,
   });
 }

@@ -14,7 +14,7 @@ export const challengeInputSchema = z.object({
     unitPattern: /kms?$/i,
     message: 'Enter a target between 1 and 10,000,000 kilometres, like 5,000.',
   }),
-  charityName: createTextSchema({ label: "The charity's name", minLength: 2, maxLength: 80 }),
+  charityName: createTextSchema({ label: 'The charity’s name', minLength: 2, maxLength: 80 }),
   charityBlurb: createTextSchema({
     label: 'The description',
     minLength: 0,

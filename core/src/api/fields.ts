@@ -37,7 +37,7 @@ export function createTextSchema({
   maxLength,
   isMultiline = false,
 }: TextOptions): z.ZodString {
-  const requiredMessage = `${label} can't be blank.`;
+  const requiredMessage = `${label} can’t be blank.`;
   return z
     .string(requiredMessage)
     .trim()

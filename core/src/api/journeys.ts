@@ -12,7 +12,7 @@ export type JourneySource = z.infer<typeof journeySourceSchema>;
 const journeyTimeSchema = z
   .union([timestampSchema, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })])
   .refine((time) => /^(19[7-9]\d|2\d{3})-/.test(time), {
-    error: "This ride's date is wrong. Check the date on your phone.",
+    error: 'This ride’s date is wrong. Check the date on your phone.',
     params: { minYear: 1970, maxYear: 2999 },
   })
   .meta({ type: 'string', format: 'date-time' });

@@ -6,7 +6,7 @@ export const JOIN_CODE_LENGTH = 6;
 /** Omits 0, O, 1 and I, which are easily confused. */
 export const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-const JOIN_CODE_MESSAGE = `Enter the ${JOIN_CODE_LENGTH} letters and numbers of the team's code.`;
+const JOIN_CODE_MESSAGE = `Enter the ${JOIN_CODE_LENGTH} letters and numbers of the team’s code.`;
 
 export const teamNameSchema = createTextSchema({
   label: 'The team name',

@@ -20,7 +20,7 @@ export function createUnreachableError(message: string, retryAfterMs?: number): 
     status: null,
     code: 'unreachable',
     message,
-    userMessage: "We can't reach Goodspoke. Check your connection and try again.",
+    userMessage: 'We can’t reach Goodspoke. Check your connection and try again.',
     retryAfterMs,
   });
 }

@@ -27,13 +27,13 @@ function convertSmtpError(cause: unknown): ApiError {
     ? new ApiError(400, {
         code: 'recipient_refused',
         message: `SMTP server refused email with status ${status}`,
-        userMessage: "We couldn't send mail to that address. Check it and try again.",
+        userMessage: 'We couldn’t send mail to that address. Check it and try again.',
         cause,
       })
     : new ApiError(503, {
         code: 'mail_unavailable',
         message: 'SMTP server is unreachable or refused the message',
-        userMessage: "We can't send e-mail just now. Please try again in a few minutes.",
+        userMessage: 'We can’t send e-mail just now. Please try again in a few minutes.',
         cause,
       });
 }

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { ApiError } from '../errors';
 
 export const INVALID_REQUEST_USER_MESSAGE =
-  "Goodspoke couldn't understand that request. Check for an app update and try again.";
+  'Goodspoke couldn’t understand that request. Check for an app update and try again.';
 
 /** Express and body-parser report bad requests as errors with a 4xx `status`. */
 export function toApiError(error: unknown): ApiError {
@@ -18,7 +18,7 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(413, {
       code: 'body_too_large',
       message: `request body exceeds the limit (${limit} bytes)`,
-      userMessage: "That's too large to send.",
+      userMessage: 'That’s too large to send.',
     });
   }
   if (status >= 400 && status < 500)
@@ -39,7 +39,7 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new ApiError(404, {
     code: 'route_not_found',
     message: `no route matches ${request.method} ${request.path}`,
-    userMessage: "We couldn't find that page.",
+    userMessage: 'We couldn’t find that page.',
   });
 };
 

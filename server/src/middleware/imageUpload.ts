@@ -22,6 +22,6 @@ export async function readUploadedFile(request: Request, response: Response): Pr
   throw new ApiError(400, {
     code: 'image_file_missing',
     message: `expected one file in multipart field "${FILE_FIELD_NAME}": ${error ? (error as Error).message : 'none received'}`,
-    userMessage: "The photo didn't arrive. Choose a JPEG, PNG or WebP photo and try again.",
+    userMessage: 'The photo didn’t arrive. Choose a JPEG, PNG or WebP photo and try again.',
   });
 }

@@ -19,7 +19,7 @@ function createUnsupportedFormatError(format: string): ApiError {
   return new ApiError(400, {
     code: 'image_format_unsupported',
     message: `file format is ${format}, expected one of ${ACCEPTED_FORMATS.join(', ')}`,
-    userMessage: "That kind of file can't be used. Choose a JPEG, PNG or WebP photo.",
+    userMessage: 'That kind of file can’t be used. Choose a JPEG, PNG or WebP photo.',
   });
 }
 

@@ -41,6 +41,6 @@ export async function loadImage({ database }: Dependencies, imageId: string): Pr
   throw new ApiError(404, {
     code: 'image_not_found',
     message: `no image has id ${imageId}`,
-    userMessage: "We couldn't find that picture.",
+    userMessage: 'We couldn’t find that picture.',
   });
 }

@@ -26,7 +26,7 @@ function createInvalidPolylineError(message: string): ApiError {
   return new ApiError(400, {
     code: 'invalid_polyline',
     message,
-    userMessage: "This ride's route couldn't be read.",
+    userMessage: 'This ride’s route couldn’t be read.',
   });
 }
 
@@ -34,7 +34,7 @@ function createOversizedPolylineError(message: string): ApiError {
   return new ApiError(413, {
     code: 'polyline_too_large',
     message,
-    userMessage: "This ride's route is too long to upload.",
+    userMessage: 'This ride’s route is too long to upload.',
   });
 }
 

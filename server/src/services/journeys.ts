@@ -43,7 +43,7 @@ export function createJourneyNotFoundError(journeyId: string): ApiError {
   return new ApiError(404, {
     code: 'journey_not_found',
     message: `journeyId ${journeyId} not found`,
-    userMessage: "We couldn't find that ride.",
+    userMessage: 'We couldn’t find that ride.',
   });
 }
 
@@ -115,7 +115,7 @@ export async function uploadJourney(
       throw new ApiError(409, {
         code: 'journey_id_conflict',
         message: `journeyId ${upload.id} is already in use`,
-        userMessage: "This ride couldn't be added to your account.",
+        userMessage: 'This ride couldn’t be added to your account.',
       });
     }
     await updateTotals(transaction, 'add', [record], nowMs);

@@ -33,7 +33,7 @@ function addMember(
         code: UNKNOWN_JOIN_CODE_ERROR_CODE,
         message: `joinCode ${joinCode} not found`,
         userMessage:
-          "No team has that code. Check it with the team's captain, as it may have changed.",
+          'No team has that code. Check it with the team’s captain, as it may have changed.',
       });
     }
     const nowMs = clock.getTimeMs();
@@ -114,7 +114,7 @@ export function removeMember(
       throw new ApiError(409, {
         code: 'cannot_remove_captain',
         message: `userId ${memberId} is the captain of teamId ${team.id}; use POST /teams/leave`,
-        userMessage: "You can't remove yourself. Leave the team instead.",
+        userMessage: 'You can’t remove yourself. Leave the team instead.',
       });
     }
     const member = await users.findById(memberId);
@@ -122,7 +122,7 @@ export function removeMember(
       throw new ApiError(404, {
         code: 'member_not_found',
         message: `userId ${memberId} is not a member of teamId ${team.id}`,
-        userMessage: "That rider isn't in your team any more.",
+        userMessage: 'That rider isn’t in your team any more.',
       });
     }
     await endMembership(transaction, member, clock.getTimeMs());

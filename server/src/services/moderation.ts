@@ -53,7 +53,7 @@ function throwUserNotFound(userId: string): never {
   throw new ApiError(404, {
     code: 'user_not_found',
     message: `userId ${userId} not found`,
-    userMessage: "We couldn't find that rider. They may have deleted their account.",
+    userMessage: 'We couldn’t find that rider. They may have deleted their account.',
   });
 }
 

@@ -45,7 +45,7 @@ export async function sendOneTimeCode(
   const { subject, heading, instruction } = CODE_MAIL_TEXT[purpose];
   const paragraphs = [
     `${instruction} It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
-    "If you didn't ask for it, you can ignore this e-mail.",
+    'If you didn’t ask for it, you can ignore this e-mail.',
   ];
   try {
     await mailer.sendMail(
@@ -109,7 +109,7 @@ export async function redeemOneTimeCode(
     throw new ApiError(401, {
       code: 'code_incorrect',
       message: 'code does not match the latest code sent to email',
-      userMessage: "That code isn't right. Check the newest e-mail and try again.",
+      userMessage: 'That code isn’t right. Check the newest e-mail and try again.',
     });
   }
   await refundRateLimit(dependencies, 'wrongCodesPerAddress', email);

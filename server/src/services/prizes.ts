@@ -6,7 +6,7 @@ import { ApiError } from '../errors';
 import { type AdminTransaction, runAdminTransaction } from './adminTransaction';
 
 const PRIZES_LOCKED_USER_MESSAGE =
-  "That draw has already been run, so prizes can't be added to it or taken out of it.";
+  'That draw has already been run, so prizes can’t be added to it or taken out of it.';
 
 /** Runs an admin write that excludes every other draw, redraw and prize edit. */
 export function runPrizeTransaction<Result>(
@@ -40,7 +40,7 @@ export async function getPrize({ prizes }: Repositories, prizeId: string): Promi
     throw new ApiError(404, {
       code: 'prize_not_found',
       message: `prizeId ${prizeId} not found`,
-      userMessage: "We couldn't find that prize. Another organiser may have deleted it.",
+      userMessage: 'We couldn’t find that prize. Another organiser may have deleted it.',
     });
   return prize;
 }

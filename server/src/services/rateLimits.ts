@@ -27,7 +27,7 @@ export async function consumeRateLimit(
     throw new ApiError(429, {
       code: 'rate_limited',
       message: `${name} exceeds its limit (${rateLimiters[name].points})`,
-      userMessage: `That's too many tries for now. Please try again in ${formatDelay(retryAfterSeconds)}.`,
+      userMessage: `That’s too many tries for now. Please try again in ${formatDelay(retryAfterSeconds)}.`,
       retryAfterSeconds,
     });
   }

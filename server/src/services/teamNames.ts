@@ -47,7 +47,7 @@ export async function applyTeamName(
     throw new ApiError(404, {
       code: 'team_not_found',
       message: `teamId ${teamId} not found`,
-      userMessage: "We couldn't find that team.",
+      userMessage: 'We couldn’t find that team.',
     });
   }
   const renamedTeam = { ...team, name, nameKey: await reserveTeamName(transaction, teamId, name) };

@@ -19,7 +19,7 @@ function createNoTeamError(user: User): ApiError {
   return new ApiError(404, {
     code: 'not_in_team',
     message: `userId ${user.id} has no current team`,
-    userMessage: "You're not in a team.",
+    userMessage: 'You’re not in a team.',
   });
 }
 
@@ -50,7 +50,7 @@ export async function lockTeamAsCaptain(
     throw new ApiError(403, {
       code: 'not_team_captain',
       message: `userId ${user.id} is not the captain of teamId ${team.id}`,
-      userMessage: "Only the team's captain can do that.",
+      userMessage: 'Only the team’s captain can do that.',
     });
   }
   return team;

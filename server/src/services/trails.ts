@@ -37,6 +37,6 @@ export async function loadTrail(
   throw new ApiError(503, {
     code: 'trail_not_published',
     message: 'no trail is published; run trail:import',
-    userMessage: "The trail isn't ready yet. Please try again later.",
+    userMessage: 'The trail isn’t ready yet. Please try again later.',
   });
 }
