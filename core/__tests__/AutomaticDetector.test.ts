@@ -64,8 +64,9 @@ class Receiver {
   }
 
   simulateStop(durationMs, getStopPosition) {
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 2 * SECOND_MS)
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 2 * SECOND_MS) {
       this.emitFix(getStopPosition(), 2 * SECOND_MS);
+    }
   }
 
   listJourneyMeters() {

@@ -44,8 +44,9 @@ export async function seedJourneys(dependencies: Dependencies, users: User[]): P
           },
         );
         const endedAtMs = Date.parse(upload.endedAt);
-        if (endedAtMs < nowMs)
+        if (endedAtMs < nowMs) {
           await uploadJourney(freezeClock(dependencies, endedAtMs), rider.id, upload);
+        }
       }),
     );
   }

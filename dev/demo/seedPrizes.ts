@@ -52,8 +52,9 @@ async function createPrizes(
 ): Promise<void> {
   for (const draw of DRAW_KINDS) {
     const omittedIndex = monthIndex % PRIZES[draw].length;
-    for (const prize of PRIZES[draw].filter((_prize, index) => index !== omittedIndex))
+    for (const prize of PRIZES[draw].filter((_prize, index) => index !== omittedIndex)) {
       await createPrize(dependencies, organiserId, { month, draw, ...prize });
+    }
   }
 }
 
@@ -65,12 +66,13 @@ async function completeMonth(
 ): Promise<void> {
   for (const draw of DRAW_KINDS) await runDraw(dependencies, organiserId, { month, draw });
   const { donationGbp, targetReachedAt } = await getAdminMonth(dependencies, month);
-  if (donationGbp && targetReachedAt)
+  if (donationGbp && targetReachedAt) {
     await recordDonation(dependencies, organiserId, month, {
       amountGbp: donationGbp,
       paymentDate: toUkMoment(dependencies.clock.getTimeMs()).format('YYYY-MM-DD'),
       paymentReference: `GOODSPOKE ${toUkMoment(month).format('MMMYY').toUpperCase()}`,
     });
+  }
 }
 
 /** Leaves the latest closed month ready to draw, and completes the months before it. */
@@ -85,8 +87,9 @@ export async function seedPrizes(
     const setupTimeMs = Math.min(nowMs, getMonthStartMs(month));
     await createPrizes(freezeClock(dependencies, setupTimeMs), organiser.id, month, index);
     const drawTimeMs = getMonthCloseMs(month) + DRAW_DELAY_MS;
-    if (completedMonths.includes(month))
+    if (completedMonths.includes(month)) {
       await completeMonth(freezeClock(dependencies, drawTimeMs), organiser.id, month);
+    }
   }
 
   // Past winners' e-mails would otherwise fill the dev inbox.

@@ -33,8 +33,9 @@ export async function createDatabaseIfAbsent(databaseName: string): Promise<void
   const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
     databaseName,
   ]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runMaintenanceQuery(
       `CREATE DATABASE ${escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
+  }
 }

@@ -38,8 +38,9 @@ async function assertUnused(
   if (
     tableNames.includes('trail_versions') &&
     (await runQuery(databaseUrl, 'SELECT FROM users LIMIT 1')).rowCount === 0
-  )
+  ) {
     return;
+  }
   throw new OperatorError(
     `Database ${databaseName} holds accounts or tables that the dev environment did not create; set DATABASE_URL to another database`,
   );
@@ -57,11 +58,12 @@ export async function prepareDevDatabase(
   const storedState = tableNames.includes('dev_state') ? await readDevState(databaseUrl) : null;
   const canReuseData = storedState?.isSeeded && !shouldReset;
   if (!storedState) await assertUnused(databaseUrl, databaseName, tableNames);
-  else if (!canReuseData)
+  else if (!canReuseData) {
     await runQuery(
       databaseUrl,
       'DROP SCHEMA IF EXISTS public, pgboss CASCADE; CREATE SCHEMA public',
     );
+  }
   await applyMigrations(databaseUrl);
   if (canReuseData) return storedState;
 

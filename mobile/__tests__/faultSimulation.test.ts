@@ -59,8 +59,9 @@ test.each(
   `every kept ride counts exactly once in ${SEEDS_PER_TEST} fault schedules from seed %i`,
   async (firstSeed) => {
     const faults = [];
-    for (let seed = firstSeed; seed < firstSeed + SEEDS_PER_TEST; seed++)
+    for (let seed = firstSeed; seed < firstSeed + SEEDS_PER_TEST; seed++) {
       faults.push(...(await checkSchedule(seed)));
+    }
     expect(new Set(faults)).toEqual(new Set([...NETWORK_FAULTS, 'kill', 'deletion']));
   },
 );

@@ -147,8 +147,9 @@ describe('tokens', () => {
       return response;
     });
     api.switches.interceptRequest = (request, response, next) => {
-      if (request.path === '/me' && request.get('Authorization') === `Bearer ${accessToken}`)
+      if (request.path === '/me' && request.get('Authorization') === `Bearer ${accessToken}`) {
         return sendError(response, 401);
+      }
       const isFirstRefresh = request.path === '/auth/refresh' && ++refreshCount === 1;
       return isFirstRefresh ? dropResponse(request, response, next) : next();
     };

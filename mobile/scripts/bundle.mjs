@@ -20,8 +20,9 @@ function assertOnlyProductSources(sourceMapPath) {
   const forbiddenSources = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
     .sources.map((source) => path.relative(ROOT_DIRECTORY, source))
     .filter((source) => /^(dev|test|bench|server)[\\/]/.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`${sourceMapPath} lists non-app sources: ${forbiddenSources.join(', ')}`);
+  }
 }
 
 for (const platform of ['android', 'ios']) {

@@ -74,11 +74,12 @@ function writeAssetContents(assetName, contents) {
 }
 
 async function writeAndroidImage(directory, name, options) {
-  for (const [density, scale] of Object.entries(SCALES_BY_DENSITY))
+  for (const [density, scale] of Object.entries(SCALES_BY_DENSITY)) {
     await writePng(
       `${ANDROID_RESOURCES}/${directory}-${density}/${name}.png`,
       renderLogo(options, scale),
     );
+  }
 }
 
 async function writeAndroidResources() {

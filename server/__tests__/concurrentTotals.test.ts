@@ -147,8 +147,9 @@ test(
           await runOperation();
           succeededNames.add(name);
         } catch (error) {
-          if (!(error instanceof ApiError && error.status < 500))
+          if (!(error instanceof ApiError && error.status < 500)) {
             unexpectedErrors.push(`${name}: ${error.message}`);
+          }
         }
         if (shouldCheckState) await expectConsistentState();
       }

@@ -108,11 +108,12 @@ describe('one server process', () => {
       // 200 shows that the journey was already stored.
       expect(status === 201 ? [200] : [200, 201]).toContain(retryResponse.status);
     }
-    for (const rider of riders)
+    for (const rider of riders) {
       expect((await rider.getJson('/me/stats')).allTimeTotals).toMatchObject({
         km: 6,
         journeyCount: 6,
       });
+    }
     await expectExactTotals(deployment.pool);
     return [...new Set(results.map(({ status }) => status).filter((status) => status !== 201))];
   }
@@ -164,8 +165,9 @@ describe('one server process', () => {
       () => inbox.stopServer(),
       async () => {
         // More attempts than the rate limit allows, because failed ones must not count.
-        for (let index = 0; index < 6; index++)
+        for (let index = 0; index < 6; index++) {
           await postAuth(server, 'request', { email }).expect(503);
+        }
         await inbox.startServer();
       },
     );
@@ -204,11 +206,12 @@ describe('two server processes that start together on an empty database', () => 
   }
 
   test('apply each migration and the starter guide once', async () => {
-    for (const result of firstStartResults)
+    for (const result of firstStartResults) {
       expect(result).toMatchObject({
         exitCode: 1,
         stderr: expect.stringMatching(/^No trail is published.*trail:import/),
       });
+    }
     expect((await deployment.pool.query('SELECT FROM migrations')).rowCount).toBe(
       readdirSync('server/migrations').length,
     );

@@ -29,6 +29,7 @@ test('logs hold no token, code, e-mail address or position', async () => {
     session.accessToken,
     session.refreshToken,
     journey.polyline.slice(0, 8),
-  ])
+  ]) {
     expect(log).not.toContain(secret);
+  }
 });

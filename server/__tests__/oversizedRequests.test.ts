@@ -54,11 +54,12 @@ test('a process with a 512 MB heap refuses larger bodies and keeps serving', asy
     ],
   ];
   try {
-    for (const [request, expectedCode] of cases)
+    for (const [request, expectedCode] of cases) {
       expect(await sendRequest(request)).toMatchObject({
         status: 413,
         text: expect.stringContaining(expectedCode),
       });
+    }
     expect((await sendRequest(jsonRequest)).status).toBe(200);
   } finally {
     await stopProcess('SIGKILL');

@@ -76,10 +76,11 @@ describe('files on disk', () => {
         text.replaceAll('\n', '\r'),
         Buffer.from(text, 'latin1'),
         `\n\n${text}\n\n`,
-      ])
+      ]) {
         expect(await readSegments(`Tracé final${extension.toUpperCase()}`, content)).toEqual(
           LOOP_SEGMENTS,
         );
+      }
     },
   );
 
@@ -241,8 +242,9 @@ describe('generated input', () => {
 
   test.each(Object.keys(SAMPLES))('every truncation of %s is refused', (extension) => {
     const text = SAMPLES[extension];
-    for (let length = 0; length < text.length; length++)
+    for (let length = 0; length < text.length; length++) {
       expect(() => parseTrail(text.slice(0, length), extension)).toThrow(OperatorError);
+    }
   });
 
   test.each(Object.keys(SAMPLES))('corrupted %s gives a trail or an OperatorError', (extension) => {

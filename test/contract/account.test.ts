@@ -80,8 +80,9 @@ describeContract('account', (api) => {
 
   test('POST /me/export returns 429 on the sixth request in an hour', async () => {
     const user = await createTestUser(api);
-    for (let requestIndex = 0; requestIndex < 5; requestIndex++)
+    for (let requestIndex = 0; requestIndex < 5; requestIndex++) {
       await user.post('/me/export').expect(202);
+    }
     await user.post('/me/export').expect(429);
   });
 });

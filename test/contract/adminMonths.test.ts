@@ -21,11 +21,13 @@ describeContract('/admin/months', (api) => {
     await putChallenge({ targetKm: '5,000 km', ratePerKm: '£0.10' }).expect(200);
     await putPayment({ amountGbp: '£1,250.50' }).expect(200);
 
-    for (const fields of [{ targetKm: 0 }, { ratePerKm: '10p' }, { charityName: ' ' }])
+    for (const fields of [{ targetKm: 0 }, { ratePerKm: '10p' }, { charityName: ' ' }]) {
       await putChallenge(fields).expect(400);
+    }
     await putChallenge({}, '2027-13').expect(400);
-    for (const paymentDate of ['2027-06-16', '2027-02-30', '0000-01-01'])
+    for (const paymentDate of ['2027-06-16', '2027-02-30', '0000-01-01']) {
       await putPayment({ paymentDate }).expect(400);
+    }
     await putPayment({ amountGbp: '1.255' }).expect(400);
 
     expect(await organiser.getJson('/admin/months/2027-06')).toMatchObject({

@@ -31,8 +31,9 @@ describeContract('audit log', (api) => {
     await admin.delete('/me').expect(204);
     const { body, text } = await reader.get('/admin/audit-log');
     expect(body.entries).toHaveLength(3);
-    for (const value of ['Robin', 'Morgan', rider.id, rider.email, admin.id, journey.id])
+    for (const value of ['Robin', 'Morgan', rider.id, rider.email, admin.id, journey.id]) {
       expect(text).not.toContain(value);
+    }
   });
 
   test('pages newest first', async () => {

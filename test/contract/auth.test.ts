@@ -53,8 +53,9 @@ describeContract('authentication', (api) => {
   test('returns 429 after 20 wrong codes across resends', async () => {
     for (let codeIndex = 0; codeIndex < 4; codeIndex++) {
       const code = await requestCode(api, EMAIL);
-      for (let attempt = 0; attempt < 5; attempt++)
+      for (let attempt = 0; attempt < 5; attempt++) {
         await verifyCode(getWrongCode(code)).expect(401);
+      }
     }
     await verifyCode(await requestCode(api, EMAIL)).expect(429);
   });
@@ -101,8 +102,9 @@ describeContract('authentication', (api) => {
   });
 
   test('rider routes return 401 without a token, and /health needs none', async () => {
-    for (const path of ['/me', '/me/stats', '/journeys', '/challenge/current', '/trail'])
+    for (const path of ['/me', '/me/stats', '/journeys', '/challenge/current', '/trail']) {
       await supertest(api.baseUrl).get(path).expect(401);
+    }
     await supertest(api.baseUrl).head('/health').expect(204);
   });
 });

@@ -55,22 +55,29 @@ function listCorruptions(route) {
   for (const [location, names] of Object.entries(fieldNames)) {
     // PostgreSQL rejects NUL in any text, so every field gets one.
     const appendNul = (value) => `${value}${location === 'params' ? '%00' : '\0'}`;
-    for (const name of names)
+    for (const name of names) {
       for (const corruptValue of sampleValues(name, createFieldCorruption(location, name), [
         appendNul,
-      ]))
+      ])) {
         corruptions.push(({ [location]: fields, ...request }) =>
           encodeWith(request, { [location]: { ...fields, [name]: corruptValue(fields[name]) } }),
         );
+      }
+    }
   }
-  for (const corruptRequest of sampleValues('head', headCorruption))
+  for (const corruptRequest of sampleValues('head', headCorruption)) {
     corruptions.push((request) => corruptRequest(encodeWith(request)));
-  if (jsonBody || multipartBody)
-    for (const corruptRequest of sampleValues('encoding', encodingCorruption))
+  }
+  if (jsonBody || multipartBody) {
+    for (const corruptRequest of sampleValues('encoding', encodingCorruption)) {
       corruptions.push((request) => corruptRequest(encodeWith(request)));
-  if (multipartBody)
-    for (const corruptBytes of sampleValues('file', byteCorruption))
+    }
+  }
+  if (multipartBody) {
+    for (const corruptBytes of sampleValues('file', byteCorruption)) {
       corruptions.push((request) => encodeWith(request, { file: corruptBytes(request.file) }));
+    }
+  }
   return corruptions;
 }
 

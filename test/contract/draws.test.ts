@@ -83,11 +83,12 @@ describeContract('draws', (api) => {
 
     await waitUntil(() => api.inbox.messages.length === 3);
     expect(listSorted(api.inbox.messages, 'to')).toContain('contact@example.org');
-    for (const { title, winner } of prizes)
+    for (const { title, winner } of prizes) {
       expect(api.inbox.messages.find(({ subject }) => subject.includes(title))).toMatchObject({
         to: winner.email,
         text: expect.stringContaining('June 2027 Top 20 draw'),
       });
+    }
   });
 
   test('marks entrants with a journey averaging under 2 or over 9 m/s', async () => {
@@ -125,8 +126,9 @@ describeContract('draws', (api) => {
     const riders = await createEntrants(api, [1, 2, 3]);
     const { winnerUserId } = (await organiser.closeMonthAndDraw()).prizes[0];
     const remainingRider = riders.find(({ id }) => id !== winnerUserId);
-    for (const rider of riders)
+    for (const rider of riders) {
       if (rider !== remainingRider) await api.dependencies.database.users.deleteById(rider.id);
+    }
 
     const { pool, prizes } = await organiser.getJson(buildDrawPath());
     expect(pool.filter((entry) => entry.userId === null)).toHaveLength(2);

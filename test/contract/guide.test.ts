@@ -72,8 +72,9 @@ describeContract('/guide', (api) => {
       { body: 'x'.repeat(20_001) },
       { section: 'food' },
       { imageUrl: 'https://example.org/photo.jpg' },
-    ])
+    ]) {
       await admin.post('/admin/guide', { ...entry, ...fields }).expect(400);
+    }
     expect((await rider.getJson('/guide')).entries).toEqual([entry]);
 
     await admin.post('/admin/images', {}).expect(400, /image_file_missing/);

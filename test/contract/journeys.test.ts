@@ -149,8 +149,9 @@ describeContract('/journeys', (api) => {
       [buildUpload(3, TEST_START_TIME_MS + DAY_MS + 1), "Your phone's date is in the future"],
       [buildUpload(0.5, TEST_START_TIME_MS + DAY_MS), null],
     ];
-    for (const [upload, expectedReason] of cases)
+    for (const [upload, expectedReason] of cases) {
       expect((await postJourney(upload)).rejectReason).toBe(expectedReason);
+    }
     expect((await getAllTimeTotals()).km).toBe(0.5);
   });
 
@@ -172,8 +173,9 @@ describeContract('/journeys', (api) => {
         413,
       ],
     ];
-    for (const [fields, expectedStatus] of cases)
+    for (const [fields, expectedStatus] of cases) {
       await user.post('/journeys', { ...upload, ...fields }).expect(expectedStatus);
+    }
     expect((await user.getJson('/journeys')).journeys).toEqual([]);
   });
 
@@ -211,8 +213,9 @@ describeContract('/journeys', (api) => {
   });
 
   test('lists newest first across pages, also with equal start times', async () => {
-    for (let index = 0; index < 54; index++)
+    for (let index = 0; index < 54; index++) {
       await postJourney(buildUpload(1, TEST_START_TIME_MS - Math.floor(index / 3) * HOUR_MS));
+    }
     const firstPage = await user.getJson('/journeys?cursor=');
     const secondPage = await user.getJson(`/journeys?cursor=${firstPage.nextCursor}`);
     const sortKeys = [...firstPage.journeys, ...secondPage.journeys].map(

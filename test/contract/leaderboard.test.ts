@@ -17,8 +17,9 @@ describeContract('/leaderboard', (api) => {
     const meterValues = [9001, 9000, 9000, ...Array(100).fill(5000), 4999, 700, 700, 600];
     const users = await createRankedUsers(api, meterValues);
     const pages = [await getPage(users.at(-2))];
-    while (pages.at(-1).nextCursor)
+    while (pages.at(-1).nextCursor) {
       pages.push(await getPage(users.at(-2), { cursor: pages.at(-1).nextCursor }));
+    }
 
     const rows = pages.flatMap((page) => page.rows);
     expect(pages.map((page) => page.rows.length)).toEqual([50, 50, 7]);
@@ -33,8 +34,9 @@ describeContract('/leaderboard', (api) => {
       107,
     ]);
     expect(rows.map((row) => row.refId).sort()).toEqual(users.map((user) => user.id).sort());
-    for (const page of pages)
+    for (const page of pages) {
       expect(page.currentUserRow).toMatchObject({ refId: users.at(-2).id, rank: 105, km: 0.7 });
+    }
   });
 
   test('repeats no row when a higher total appears between two pages', async () => {

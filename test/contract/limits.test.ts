@@ -132,8 +132,9 @@ describe('rate limits', () => {
   ])(
     '$name allows $limit in $windowSeconds s, for each key',
     async ({ name, limit, windowSeconds, getKey, sendAs, allowedStatus }) => {
-      for (let count = 1; count < limit; count++)
+      for (let count = 1; count < limit; count++) {
         await consumeRateLimit(api.dependencies, name, getKey(user));
+      }
       await sendAs(user).expect(allowedStatus);
       const { headers } = await sendAs(user).expect(429);
       // The limiters use real time, of which up to the test timeout has passed.

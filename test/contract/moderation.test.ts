@@ -21,8 +21,9 @@ describeContract('moderation', (api) => {
       'Joanna',
       'Ann',
       '𝐑𝐮𝐝𝐞',
-    ])
+    ]) {
       await createTestUser(api, { displayName });
+    }
     const rider = await createTestUser(api, { displayName: 'Kit', email: 'login@island.test' });
     await rider.put('/me', { email: 'contact@island.test' }).expect(200);
 
@@ -42,14 +43,16 @@ describeContract('moderation', (api) => {
       const { users } = await admin.getJson(`/admin/users?query=${encodeURIComponent(query)}`);
       expect([query, users.map((user) => user.displayName)]).toEqual([query, expectedNames]);
     }
-    for (const parameters of ['query=%00', `query=${'x'.repeat(255)}`, 'cursor=invalid'])
+    for (const parameters of ['query=%00', `query=${'x'.repeat(255)}`, 'cursor=invalid']) {
       await admin.get(`/admin/users?${parameters}`).expect(400);
+    }
   });
 
   test('search pages across prefix and infix matches without gaps', async () => {
     const riderCount = SEARCH_PAGE_SIZE + 4;
-    for (let index = 0; index < riderCount; index++)
+    for (let index = 0; index < riderCount; index++) {
       await createTestUser(api, { displayName: index < 2 ? 'Big Robin' : 'Robin' });
+    }
     const firstPage = await admin.getJson('/admin/users?query=robin');
     const lastPage = await admin.getJson(`/admin/users?query=robin&cursor=${firstPage.nextCursor}`);
     expect(new Set([...firstPage.users, ...lastPage.users].map(({ id }) => id)).size).toBe(

@@ -37,8 +37,9 @@ describeContract('monthly rider counts', (api) => {
     await deleteJourney(augustJourney);
     await expectCounts([0, 0, 0], [0, 0, 0]);
 
-    for (const date of ['2027-07-03', '2027-07-04', '2027-08-11'])
+    for (const date of ['2027-07-03', '2027-07-04', '2027-08-11']) {
       await uploadJourneyOn(rider, date);
+    }
     await uploadJourneyOn(await createTestUser(api), '2027-08-11');
     await expectCounts([0, 1, 2], [0, 1, 1]);
     await rider.delete('/me').expect(204);

@@ -30,8 +30,9 @@ function encodeBody({ body, file }) {
 export function encodeRequest(api, route, { user, params, query, ...content }) {
   const [method, pathTemplate] = route.split(' ');
   const { headers, body } = encodeBody(content);
-  if (user)
+  if (user) {
     headers.Authorization = `Bearer ${signToken(api.dependencies, 'access', { userId: user.id, familyId: user.id })}`;
+  }
   const path = pathTemplate.replace(/{(\w+)}/g, (_match, name) => params[name]);
   return { url: `${api.baseUrl}${path}?${new URLSearchParams(query)}`, method, headers, body };
 }
@@ -55,11 +56,13 @@ export function expectDocumentedResponse(route, { status, headers, text }) {
     return;
   }
   const expectedBody = responses[status];
-  if (expectedBody === undefined)
+  if (expectedBody === undefined) {
     throw new Error(`${route} returned undocumented status ${status} ${STATUS_CODES[status]}`);
+  }
   if (expectedBody === null) expect(text).toBe('');
-  else if (typeof expectedBody === 'string')
+  else if (typeof expectedBody === 'string') {
     expect(headers.get('Content-Type')).toContain(expectedBody);
+  }
   // Parsing strips undocumented fields, so equality shows that there are none.
   else expect(JSON.parse(text)).toEqual(expectedBody.parse(JSON.parse(text)));
 }

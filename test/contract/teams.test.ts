@@ -107,8 +107,9 @@ describeContract('/teams', (api) => {
       await expectErrorCode(users[0].post('/teams', { name }), 409, 'team_name_taken');
       await expectErrorCode(otherCaptain.put('/teams/current', { name }), 409, 'team_name_taken');
     }
-    for (const name of ['ab', 'x'.repeat(41), '   ', null])
+    for (const name of ['ab', 'x'.repeat(41), '   ', null]) {
       await users[0].post('/teams', { name }).expect(400);
+    }
     await captain.put('/teams/current', { name: "ZOË'S CREW" }).expect(200);
     expect((await captain.getJson('/teams/current')).name).toBe("ZOË'S CREW");
 
@@ -150,8 +151,9 @@ describeContract('/teams', (api) => {
     const [captain, member] = await createUsers(2);
     const { joinCode } = await createTestTeam([captain, member]);
     await member.post('/teams/leave').expect(204);
-    for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++)
+    for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++) {
       await member.post('/teams/join', { joinCode: '000000' }).expect(404);
+    }
     await expectErrorCode(member.post('/teams/join', { joinCode }), 429, 'rate_limited');
   });
 });

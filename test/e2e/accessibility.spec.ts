@@ -30,8 +30,9 @@ for (const scenario of SCENARIOS) {
       phone,
       colorSchemes: ['light', 'dark'],
       inspectScene: async (sceneName, colorScheme) => {
-        for (const violation of await listViolations(phone.page))
+        for (const violation of await listViolations(phone.page)) {
           violations.push({ scene: `${sceneName} (${colorScheme})`, ...violation });
+        }
       },
     });
     expect(violations).toEqual([]);

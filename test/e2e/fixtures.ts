@@ -35,8 +35,9 @@ export const test = baseTest.extend({
         if (
           ['error', 'warning'].includes(message.type()) &&
           !message.text().startsWith('Failed to load resource')
-        )
+        ) {
           problems.push(message.text());
+        }
       });
       await page.goto(`${api.baseUrl}${PREVIEW_PATH}phone.html`);
       return new Phone(page);

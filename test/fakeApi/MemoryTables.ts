@@ -28,8 +28,9 @@ export class MemoryTables {
   }
 
   upsertRow(tableName, key, fields) {
-    if (this.updateRows(tableName, key, fields) === 0)
+    if (this.updateRows(tableName, key, fields) === 0) {
       this.insertRow(tableName, { ...key, ...fields });
+    }
   }
 
   deleteRows(tableName, condition) {

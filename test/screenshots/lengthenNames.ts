@@ -12,9 +12,10 @@ const NAME_COLUMNS = [
 
 /** Pads every stored name and title to its maximum length. */
 export async function lengthenNames({ pool }) {
-  for (const { table, column, maxLength, padding } of NAME_COLUMNS)
+  for (const { table, column, maxLength, padding } of NAME_COLUMNS) {
     await pool.query(`UPDATE ${table} SET ${column} = rpad(${column} || ' ', $1, $2)`, [
       maxLength,
       padding,
     ]);
+  }
 }

@@ -9,7 +9,8 @@ export function findChromiumPath() {
     process.env.PATH.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}; set CHROMIUM_PATH`);
+  }
   return executablePath;
 }

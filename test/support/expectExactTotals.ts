@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { expectExactUserCounts } from './expectExactUserCounts';
 
 const WITH_CREDITS = `
   WITH credits AS (
@@ -25,6 +26,7 @@ const MAX_REPORTED_ROW_COUNT = 10;
  * one statement, so the result is valid during concurrent writes. `pool` is a pg Pool or Client.
  */
 export async function expectExactTotals(pool) {
+  await expectExactUserCounts(pool);
   for (const { tableName, keyColumns, valueColumns = 'meters, journey_count' } of TOTAL_TABLES) {
     const { rows } = await pool.query(
       `${WITH_CREDITS},

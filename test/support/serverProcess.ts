@@ -22,13 +22,15 @@ export async function startServerProcess(environment) {
     return exit;
   };
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
 
   try {
     const port = await waitUntil(() => {
-      if (child.exitCode !== null)
+      if (child.exitCode !== null) {
         throw new Error(`server exited with ${child.exitCode}: ${output}`);
+      }
       return /"port":(\d+)\D/.exec(output)?.[1];
     });
     return { baseUrl: `http://127.0.0.1:${port}`, stopProcess };

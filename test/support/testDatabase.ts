@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { buildDatabaseUrl, runMaintenanceQuery } from '@goodspoke/dev/server/databases';
 
 export function buildTestDatabaseName(suffix) {
-  if (!process.env.TEST_DATABASE_PREFIX)
+  if (!process.env.TEST_DATABASE_PREFIX) {
     throw new Error('TEST_DATABASE_PREFIX is not set; globalSetup did not run');
+  }
   return process.env.TEST_DATABASE_PREFIX + suffix;
 }
 

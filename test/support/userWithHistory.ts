@@ -15,7 +15,7 @@ export async function createUserWithHistory(api) {
   await teammate.uploadJourney(3, { startMeters: 20_000 });
 
   // Only `user` enters min10km, and each of the two top20 entrants wins one prize.
-  for (const draw of ['min10km', 'top20', 'top20'])
+  for (const draw of ['min10km', 'top20', 'top20']) {
     await admin
       .post('/admin/prizes', {
         month: TEST_MONTH,
@@ -24,6 +24,7 @@ export async function createUserWithHistory(api) {
         description: 'For two.',
       })
       .expect(201);
+  }
   api.clock.setTime('2027-07-05T08:00:00Z');
   await admin.post(`/admin/months/${TEST_MONTH}/draws/min10km`);
   const { body: draw } = await admin.post(`/admin/months/${TEST_MONTH}/draws/top20`);

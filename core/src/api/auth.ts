@@ -14,7 +14,6 @@ const codeSchema = z
   .regex(new RegExp(`^\\d{${CODE_DIGIT_COUNT}}$`), CODE_MESSAGE);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
-export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const codeVerificationSchema = z.object({ email: emailSchema, code: codeSchema });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;

@@ -8,7 +8,7 @@ export const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 const JOIN_CODE_MESSAGE = `Enter the ${JOIN_CODE_LENGTH} letters and numbers of the team’s code.`;
 
-export const teamNameSchema = createTextSchema({
+const teamNameSchema = createTextSchema({
   label: 'The team name',
   minLength: 3,
   maxLength: 40,

@@ -48,10 +48,11 @@ export class AccuracyPolicy {
     this.stationaryPosition = origin ?? this.stationaryPosition;
     if (!unconfirmedFix) return;
     this.falseSwitchCount++;
-    if (this.measureDisplacement(unconfirmedFix) > MAX_BACKOFF_METERS)
+    if (this.measureDisplacement(unconfirmedFix) > MAX_BACKOFF_METERS) {
       this.falsePositions = [...this.falsePositions, unconfirmedFix].slice(
         -MAX_FALSE_POSITION_COUNT,
       );
+    }
   }
 
   private detectMovement(trailIndex: TrailIndex, fix: TrackPoint): void {
@@ -65,13 +66,13 @@ export class AccuracyPolicy {
       (position) => measureDistanceMeters(position, fix) > Math.max(driftMeters, backoffMeters),
     );
     if (!hasMoved) return;
-    if (trailIndex.isWithinRadius(fix, NEAR_TRAIL_RADIUS_METERS))
+    if (trailIndex.isWithinRadius(fix, NEAR_TRAIL_RADIUS_METERS)) {
       this.period = {
         deadlineMs: fix.t + HIGH_ACCURACY_TIMEOUT_MS,
         unconfirmedFix: fix,
         origin: null,
       };
-    else if (this.measureDisplacement(fix) > MAX_BACKOFF_METERS) this.stationaryPosition = fix;
+    } else if (this.measureDisplacement(fix) > MAX_BACKOFF_METERS) this.stationaryPosition = fix;
   }
 
   private confirmMovement(
@@ -86,8 +87,9 @@ export class AccuracyPolicy {
     period.unconfirmedFix = null;
     this.falseSwitchCount = 0;
     this.falsePositions = [];
-    if (trailIndex.isWithinRadius(fix, NEAR_TRAIL_RADIUS_METERS))
+    if (trailIndex.isWithinRadius(fix, NEAR_TRAIL_RADIUS_METERS)) {
       period.deadlineMs = fix.t + HIGH_ACCURACY_TIMEOUT_MS;
+    }
   }
 
   private measureDisplacement(position: Coordinate): number {

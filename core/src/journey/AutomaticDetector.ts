@@ -76,8 +76,9 @@ export class AutomaticDetector {
 
   /** `nowMs` is on the same timeline as the fixes. */
   advanceTime(nowMs: number): DetectorEvent | null {
-    if (this.state.phase === 'recording')
+    if (this.state.phase === 'recording') {
       return nowMs >= this.state.deadlineMs ? this.endJourney() : null;
+    }
     this.state.accuracyPolicy.advanceTime(nowMs);
     return null;
   }
@@ -123,7 +124,8 @@ export class AutomaticDetector {
     const { lastPoint } = state;
     if (lastPoint && !passesDistanceFilter(lastPoint, fix)) return;
     state.lastPoint = fix;
-    if (lastPoint && classifySegment(this.getTrailIndex(), lastPoint, fix) === 'counted')
+    if (lastPoint && classifySegment(this.getTrailIndex(), lastPoint, fix) === 'counted') {
       state.deadlineMs = fix.t + AUTOMATIC_END_TIMEOUT_MS;
+    }
   }
 }

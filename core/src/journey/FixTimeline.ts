@@ -20,10 +20,11 @@ export class FixTimeline {
     const { previous, previousPointTimeMs } = this;
     this.previous = { fixTimeMs, deviceTimeMs };
     // The first fix may be cached, so the second one anchors the timeline.
-    if (!previous)
+    if (!previous) {
       return Math.abs(deviceTimeMs - fixTimeMs) > MAX_FIX_TIME_ERROR_MS
         ? null
         : Math.round(Math.min(fixTimeMs, deviceTimeMs));
+    }
 
     const fixIntervalMs = fixTimeMs - previous.fixTimeMs;
     const deviceIntervalMs = Math.max(1, deviceTimeMs - previous.deviceTimeMs);
@@ -37,8 +38,9 @@ export class FixTimeline {
     }
     // Fixes that arrive late, in a batch, say nothing about the device clock.
     const isLive = Math.abs(deviceIntervalMs - fixIntervalMs) < fixIntervalMs / 2;
-    if (canRealign && isLive && Math.abs(deviceTimeMs - pointTimeMs) > MAX_FIX_TIME_ERROR_MS)
+    if (canRealign && isLive && Math.abs(deviceTimeMs - pointTimeMs) > MAX_FIX_TIME_ERROR_MS) {
       pointTimeMs = deviceTimeMs;
+    }
     this.previousPointTimeMs = pointTimeMs;
     return Math.round(pointTimeMs);
   }

@@ -24,7 +24,8 @@ export function findRejectReason(
   nowMs: number,
 ): string | null {
   if (trailMeters < MIN_CREDIT_METERS) return REJECT_REASONS.notOnTrail;
-  if (trailMeters > (MAX_SPEED_METERS_PER_SECOND * (endedAtMs - startedAtMs)) / SECOND_MS)
+  if (trailMeters > (MAX_SPEED_METERS_PER_SECOND * (endedAtMs - startedAtMs)) / SECOND_MS) {
     return REJECT_REASONS.tooFast;
+  }
   return startedAtMs > nowMs + MAX_CLOCK_SKEW_MS ? REJECT_REASONS.futureDate : null;
 }

@@ -45,7 +45,8 @@ export function classifySegment(
   if (!trailIndex.isOnTrail(from) || !trailIndex.isOnTrail(to)) return 'off_trail';
   if (Math.max(from.accuracyM, to.accuracyM) > MAX_ACCURACY_METERS) return 'low_accuracy';
   const speed = measureSpeed(from, to);
-  if (Math.max(speed, from.speedMs ?? 0, to.speedMs ?? 0) > MAX_SPEED_METERS_PER_SECOND)
+  if (Math.max(speed, from.speedMs ?? 0, to.speedMs ?? 0) > MAX_SPEED_METERS_PER_SECOND) {
     return 'above_max_speed';
+  }
   return speed < MIN_SPEED_METERS_PER_SECOND ? 'below_min_speed' : 'counted';
 }

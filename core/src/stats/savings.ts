@@ -1,9 +1,9 @@
 import { roundToDecimals } from './units';
 
-export const MONEY_SAVED_GBP_PER_KM = 0.3;
-export const CO2_SAVED_KG_PER_KM = 0.17;
-export const CALORIES_PER_KG_PER_KM = 0.28;
-export const DEFAULT_CALORIES_PER_KM = 20;
+const MONEY_SAVED_GBP_PER_KM = 0.3;
+const CO2_SAVED_KG_PER_KM = 0.17;
+const CALORIES_PER_KG_PER_KM = 0.28;
+const DEFAULT_CALORIES_PER_KM = 20;
 
 export interface Savings {
   moneySavedGbp: number;

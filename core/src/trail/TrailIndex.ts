@@ -68,8 +68,9 @@ export class TrailIndex {
     const sampleCount = Math.max(1, Math.ceil(segmentMeters / MAX_SAMPLE_SPACING_METERS));
     let onTrailCount = 0;
     for (let index = 0; index < sampleCount; index++) {
-      if (this.isOnTrail(interpolateCoordinate(from, to, (index + 0.5) / sampleCount)))
+      if (this.isOnTrail(interpolateCoordinate(from, to, (index + 0.5) / sampleCount))) {
         onTrailCount++;
+      }
     }
     return segmentMeters * (onTrailCount / sampleCount);
   }

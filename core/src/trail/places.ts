@@ -8,7 +8,7 @@ export interface Place extends Coordinate {
   kind: 'town' | 'village';
 }
 
-export const PLACES: readonly Place[] = [
+const PLACES: readonly Place[] = [
   { name: 'Cowes', kind: 'town', lat: 50.7633, lon: -1.2985 },
   { name: 'Newport', kind: 'town', lat: 50.7004, lon: -1.2952 },
   { name: 'Blackwater', kind: 'village', lat: 50.6746, lon: -1.2844 },

@@ -7,10 +7,12 @@ function describeTracking(simulator: PhoneSimulator): string {
   const { accuracy } = simulator.device.location;
   const { status, ride } = simulator.getTrackingState();
   if (!accuracy) return 'GPS is off. On the phone, press Start ride or choose Automatic.';
-  if (status.mode !== 'auto')
+  if (status.mode !== 'auto') {
     return 'Recording at high accuracy. Ride, then press Stop on the phone.';
-  if (ride.phase === 'recording')
+  }
+  if (ride.phase === 'recording') {
     return 'Automatic is recording at high accuracy. Stand still or leave the trail to end the ride.';
+  }
   return accuracy === 'high'
     ? 'Automatic saw movement near the trail and is checking for cycling, at high accuracy.'
     : 'Automatic is waiting at balanced accuracy. Ride to start it; a walk or a drive will not.';

@@ -50,8 +50,9 @@ export class PhoneSimulator {
   updateSettings(update: Partial<DeviceSettings>): void {
     applyDeviceSettings(this.device, update);
     // Permissions are changed in the system settings, from which the user returns to the app.
-    if ('locationAnswer' in update || 'areNotificationsAllowed' in update)
+    if ('locationAnswer' in update || 'areNotificationsAllowed' in update) {
       this.device.resumeEvents.emit();
+    }
   }
 
   async listInboxMessages(): Promise<InboxMessage[]> {
@@ -84,8 +85,9 @@ export class PhoneSimulator {
 
   async replayGpx(gpxText: string): Promise<void> {
     const response = await fetch('/dev/gpx', { method: 'POST', body: gpxText });
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(response.status === 400 ? await response.text() : response.statusText);
+    }
     const points = (await response.json()) as TrackPoint[];
     await this.runWithSharedClock(() => this.rides.replayPoints(points));
   }

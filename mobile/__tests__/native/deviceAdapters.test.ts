@@ -6,8 +6,9 @@ test('connectivity disables the reachability probe and treats an unknown state a
   const netInfo = { configure: jest.fn(), addEventListener: jest.fn() };
   const listener = jest.fn();
   createConnectivity(netInfo).subscribe(listener);
-  for (const isConnected of [null, false, true])
+  for (const isConnected of [null, false, true]) {
     netInfo.addEventListener.mock.lastCall[0]({ isConnected, isInternetReachable: false });
+  }
   expect(listener.mock.calls.flat()).toEqual([true, false, true]);
   expect(netInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });

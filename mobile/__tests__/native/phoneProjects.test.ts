@@ -99,6 +99,7 @@ test('both projects start the component that index.js registers', () => {
 
 test('the output of npm run icons matches brand/logo.svg', () => {
   const { viewBox, ...shapes } = logoGeometry;
-  for (const value of [viewBox, ...Object.values(shapes).flatMap(Object.values)])
+  for (const value of [viewBox, ...Object.values(shapes).flatMap(Object.values)]) {
     expect(readText('../brand/logo.svg')).toContain(`="${value}"`);
+  }
 });

@@ -81,8 +81,9 @@ export class FaultSchedule {
   async sendRequest(url, options) {
     const fault = this.networkFault;
     // These routes do not affect rides, and failing them keeps the simulation fast.
-    if (this.rides.length > 0 && /\/(me|challenge|guide)\b/.test(url))
+    if (this.rides.length > 0 && /\/(me|challenge|guide)\b/.test(url)) {
       return createErrorResponse(503);
+    }
     if (fault && url.includes('/journeys')) this.injectedFaults.push(fault);
     switch (fault) {
       case null:
@@ -97,8 +98,9 @@ export class FaultSchedule {
         await (await fetch(url, options)).text();
         break;
       case 'timeout':
-        if (url.includes('/journeys'))
+        if (url.includes('/journeys')) {
           this.delayedRequests.push([url, { ...options, signal: null }]);
+        }
         // Fire the timers without moving the wall clock, which would stall a ride in progress.
         this.api.clock.setOffset(this.api.clock.offsetMs - REQUEST_TIMEOUT_MS);
         this.api.clock.advanceTime(REQUEST_TIMEOUT_MS);

@@ -50,8 +50,9 @@ export class ApiClient {
     } catch (error) {
       // A token that expired while the process was suspended has not been refused.
       const isRefused = isUnauthorized(error) && this.isUnexpired(refreshedTokens);
-      if (isRefused && (await this.tokenStore.replaceTokens(refreshedTokens, null)))
+      if (isRefused && (await this.tokenStore.replaceTokens(refreshedTokens, null))) {
         this.sessionExpiries.emit(userId);
+      }
       throw error;
     }
   }
@@ -122,9 +123,9 @@ export class ApiClient {
       schema: tokenPairSchema,
     }).catch((error: unknown) => {
       // A deleted account's tokens remain until sign-out, so that an interrupted erasure repeats.
-      if (toRequestFailure(error).code === 'account_deleted')
+      if (toRequestFailure(error).code === 'account_deleted') {
         this.accountDeletions.emit(tokens.userId);
-      else if (isUnauthorized(error)) return null;
+      } else if (isUnauthorized(error)) return null;
       throw error;
     });
     await this.tokenStore.replaceTokens(tokens, tokenPair, requestedAtMs);

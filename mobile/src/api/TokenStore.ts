@@ -21,10 +21,11 @@ export class TokenStore {
 
   readTokens(): Promise<StoredTokens | null> {
     return this.mutex.runExclusive(async () => {
-      if (this.cachedTokens === undefined)
+      if (this.cachedTokens === undefined) {
         this.cachedTokens = JSON.parse(
           (await this.secureStorage.readSecret()) ?? 'null',
         ) as StoredTokens | null;
+      }
       return this.cachedTokens;
     });
   }

@@ -77,8 +77,9 @@ export async function sendRequest<Result = void>(
 
   const retryAfterMs = Number(response.headers.get('Retry-After')) * SECOND_MS || undefined;
   const errorResponse = errorResponseSchema.safeParse(json);
-  if (status >= 400 && errorResponse.success)
+  if (status >= 400 && errorResponse.success) {
     throw new RequestError({ ...errorResponse.data.error, status, retryAfterMs });
+  }
   throw createUnreachableError(
     `${request.path} returned status ${status} with a body that is not the API's`,
     retryAfterMs,

@@ -40,8 +40,9 @@ export function useGuideEditor(section: GuideSection, entry: GuideEntry | undefi
   // Closing in an effect lets the unsaved-changes guard deactivate first.
   const [changedSection, setChangedSection] = useState<GuideSection | null>(null);
   useEffect(() => {
-    if (changedSection)
+    if (changedSection) {
       navigation.navigate('AdminGuide', { section: changedSection }, { pop: true });
+    }
   }, [changedSection, navigation]);
 
   const form: GuideEntryForm = useSchemaForm({

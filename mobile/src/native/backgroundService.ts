@@ -14,8 +14,9 @@ export function createBackgroundService(
   operatingSystem: PlatformOSType,
   clock: DeviceClock,
 ): BackgroundService {
-  if (operatingSystem !== 'android')
+  if (operatingSystem !== 'android') {
     return { startService: () => Promise.resolve(), stopService: () => Promise.resolve() };
+  }
 
   const notifee = library.default;
   const mutex = new Mutex();

@@ -16,8 +16,9 @@ export function createFilePicker(picker: typeof DocumentPicker): FilePicker {
             }),
         };
       } catch (error) {
-        if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED)
+        if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) {
           return null;
+        }
         throw error;
       }
     },

@@ -36,8 +36,9 @@ function createAndroidPermissions({
   }
 
   async function checkLocation(): Promise<LocationPermission> {
-    if ((await library.check(ACCESS_FINE_LOCATION)) !== 'granted')
+    if ((await library.check(ACCESS_FINE_LOCATION)) !== 'granted') {
       return (await library.check(ACCESS_COARSE_LOCATION)) === 'granted' ? 'approximate' : 'denied';
+    }
     if (await checkServicesDisabled()) return 'services_disabled';
     // Below Android 10 the background permission is `unavailable`, and foreground implies it.
     const status = await library.check(ACCESS_BACKGROUND_LOCATION);
@@ -56,9 +57,9 @@ function createAndroidPermissions({
     },
     openSettings: async (page) => {
       // The system switch is not on the application's settings page.
-      if (page === 'application' && (await checkServicesDisabled()))
+      if (page === 'application' && (await checkServicesDisabled())) {
         await linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
-      else await library.openSettings(page);
+      } else await library.openSettings(page);
     },
   };
 }
@@ -75,8 +76,9 @@ function createIosPermissions({
     if (
       status === 'blocked' &&
       (await geolocation.requestAuthorization('whenInUse')) === 'disabled'
-    )
+    ) {
       return 'services_disabled';
+    }
     if (status !== 'granted') return 'denied';
     if ((await library.checkLocationAccuracy()) === 'reduced') return 'approximate';
     return (await library.check(LOCATION_ALWAYS)) === 'granted' ? 'background' : 'foreground';

@@ -78,8 +78,9 @@ function forwardEvents(store: AppStore, services: AppServices): void {
 
   function startSynchronization(): void {
     const { app, session } = store.getState();
-    if (app.launchStatus === 'ready' && session.user && !session.isExpired)
+    if (app.launchStatus === 'ready' && session.user && !session.isExpired) {
       dispatch(synchronizationStarted({ userId: session.user.id }));
+    }
   }
 
   let wasConnected = true;

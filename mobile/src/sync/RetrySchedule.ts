@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@goodspoke/core';
 import type { DeviceClock, Unsubscribe } from '../platform/PlatformServices';
 
 const INITIAL_BACKOFF_MS = 5 * SECOND_MS;
-export const MAX_BACKOFF_MS = 15 * MINUTE_MS;
+const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 /** The API's longest upload rate-limit window. A larger value would stall the queue or overflow the timer. */
 const MAX_RETRY_AFTER_MS = HOUR_MS;
 

@@ -36,8 +36,9 @@ export class TrailCache {
   }
 
   getTrailIndex(): TrailIndex {
-    if (!this.confirmedTrail)
+    if (!this.confirmedTrail) {
       throw new Error('getTrailIndex called before the server confirmed a trail');
+    }
     this.trailIndex ??= new TrailIndex(this.confirmedTrail);
     return this.trailIndex;
   }

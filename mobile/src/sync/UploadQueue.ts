@@ -82,10 +82,12 @@ export class UploadQueue {
     if (!userId) return;
     try {
       // Deletions go first, so that a deleted journey cannot make its replacement overlap.
-      for (const id of await this.journeys.listQueuedDeletionIds(userId))
+      for (const id of await this.journeys.listQueuedDeletionIds(userId)) {
         await this.attemptTask(userId, `delete:${id}`, () => this.sendDeletion(userId, id));
-      for (const { id } of await this.journeys.listPending(userId))
+      }
+      for (const { id } of await this.journeys.listPending(userId)) {
         await this.attemptTask(userId, `upload:${id}`, () => this.sendUpload(userId, id));
+      }
       this.retrySchedule.removeTask(LIST_TASK_KEY);
     } catch {
       this.retrySchedule.recordFailure(LIST_TASK_KEY);

@@ -33,13 +33,14 @@ export async function downloadHistoryPage(
   });
   // The account and its local data may have been deleted while the request ran.
   if (!uploadQueue.isActiveUser(userId)) return null;
-  if (!isPageStale())
+  if (!isPageStale()) {
     await services.journeys.storeServerPage(
       userId,
       position?.before ?? null,
       journeys,
       nextCursor === null,
     );
+  }
   if (isPageStale()) return downloadHistoryPage(services, userId, position);
 
   const lastJourney = journeys.at(-1);

@@ -73,11 +73,12 @@ export class AutomaticTracker {
     watch.setAccuracy(accuracy);
     // A deadline only moves later, so the timer is set again when it fires, not on each fix.
     if (deadlineMs === null) this.clearTimer();
-    else
+    else {
       this.cancelTimer ??= clock.setTimeout(
         () => this.checkDeadline(),
         deadlineMs - watch.getTimeMs(),
       );
+    }
   }
 
   private clearTimer(): void {

@@ -44,8 +44,9 @@ export class TrackingController {
   constructor(private readonly services: TrackingServices) {
     this.watch = new LocationWatch(services.platform);
     this.watch.points.subscribe((point) => {
-      if (this.status.locationProblem && this.status.locationProblem !== 'approximate')
+      if (this.status.locationProblem && this.status.locationProblem !== 'approximate') {
         this.updateStatus({ locationProblem: null });
+      }
       (this.automaticTracker ?? services.recorder).addFix(point);
     });
     this.watch.errors.subscribe((error) =>
@@ -125,8 +126,9 @@ export class TrackingController {
   startManualRide(): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       const { platform, recorder } = this.services;
-      if (!this.userId || this.status.mode !== 'manual' || recorder.state.phase !== 'idle')
+      if (!this.userId || this.status.mode !== 'manual' || recorder.state.phase !== 'idle') {
         return false;
+      }
       const locationProblem = findLocationProblem(
         await platform.permissions.requestForegroundLocation(),
       );

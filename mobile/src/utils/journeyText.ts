@@ -19,8 +19,9 @@ const CAUSE_LABELS: Record<UncountedCause, string> = {
 };
 
 export function formatJourneyTitle({ startPlace, endPlace }: EndPlaces): string {
-  if (startPlace && endPlace)
+  if (startPlace && endPlace) {
     return startPlace === endPlace ? `${startPlace} ride` : `${startPlace} to ${endPlace}`;
+  }
   if (startPlace) return `Ride from ${startPlace}`;
   return endPlace ? `Ride to ${endPlace}` : 'Ride';
 }

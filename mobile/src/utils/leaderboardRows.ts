@@ -25,8 +25,9 @@ export function addDistanceTexts(rows: LeaderboardRow[], unit: DistanceUnit): Di
   const ambiguousTexts = new Set<string>();
   roundedRows.forEach(({ distanceText, rank }, index) => {
     const nextRow = roundedRows[index + 1];
-    if (nextRow?.distanceText === distanceText && nextRow.rank !== rank)
+    if (nextRow?.distanceText === distanceText && nextRow.rank !== rank) {
       ambiguousTexts.add(distanceText);
+    }
   });
   return roundedRows.map((row) =>
     ambiguousTexts.has(row.distanceText)

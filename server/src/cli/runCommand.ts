@@ -13,8 +13,9 @@ export function runCommand(command: () => Promise<void>): void {
 }
 
 export function getSingleArgument(positionals: string[], usage: string): string {
-  if (!positionals[0] || positionals.length > 1)
+  if (!positionals[0] || positionals.length > 1) {
     throw new OperatorError(`Expected 1 argument, received ${positionals.length}. Usage: ${usage}`);
+  }
   return positionals[0];
 }
 

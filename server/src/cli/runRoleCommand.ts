@@ -9,8 +9,9 @@ export function runRoleCommand(role: User['role'], usage: string): void {
   runCommand(async () => {
     const argument = getSingleArgument(process.argv.slice(2), usage);
     const { data: email } = emailSchema.safeParse(argument);
-    if (!email)
+    if (!email) {
       throw new OperatorError(`EMAIL "${argument}" is not an e-mail address. Usage: ${usage}`);
+    }
     const isChanged = await runWithDatabase((database) =>
       setUserRole(database, email, role, Date.now()),
     );

@@ -39,8 +39,9 @@ async function runTransaction<Result>(
   } catch (error) {
     // Closing a broken connection rolls back without waiting for another query timeout.
     isConnectionBroken = error instanceof ApiError && error.status === 503;
-    if (!isConnectionBroken)
+    if (!isConnectionBroken) {
       await sql.executeStatement('ROLLBACK').catch(() => (isConnectionBroken = true));
+    }
     throw error;
   } finally {
     connection.release(isConnectionBroken);

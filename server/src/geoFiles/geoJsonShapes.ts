@@ -52,8 +52,9 @@ function parsePosition(
   jsonPath: string,
 ): Coordinate {
   const [x, y] = (Array.isArray(value) ? value : []) as [number, number];
-  if (!Number.isFinite(x) || !Number.isFinite(y))
+  if (!Number.isFinite(x) || !Number.isFinite(y)) {
     throw createStructureError(jsonPath, '[longitude, latitude] as numbers');
+  }
   const [lon, lat] = convertPosition([x, y]);
   if (isValidCoordinate({ lat, lon })) return { lat, lon };
   throw new OperatorError(
@@ -74,8 +75,9 @@ export function readGeoJsonShapes(text: string): Generator<Shape> {
 
   function* readPolygon(rings: unknown, jsonPath: string): Generator<Shape> {
     let ringIndex = 0;
-    for (const ring of iterateItems(rings, jsonPath))
+    for (const ring of iterateItems(rings, jsonPath)) {
       yield parseShape(ringIndex++ === 0 ? 'outer_ring' : 'inner_ring', ...ring);
+    }
   }
 
   function* readObject(depth: number, value: unknown, jsonPath: string): Generator<Shape> {
@@ -84,12 +86,14 @@ export function readGeoJsonShapes(text: string): Generator<Shape> {
     const getMember = (name: string): [unknown, string] => [object[name], `${jsonPath}.${name}`];
     switch (object.type) {
       case 'FeatureCollection':
-        for (const item of iterateItems(...getMember('features')))
+        for (const item of iterateItems(...getMember('features'))) {
           yield* readObject(depth + 1, ...item);
+        }
         break;
       case 'GeometryCollection':
-        for (const item of iterateItems(...getMember('geometries')))
+        for (const item of iterateItems(...getMember('geometries'))) {
           yield* readObject(depth + 1, ...item);
+        }
         break;
       case 'Feature':
         if (object.geometry !== null) yield* readObject(depth + 1, ...getMember('geometry'));
@@ -98,8 +102,9 @@ export function readGeoJsonShapes(text: string): Generator<Shape> {
         yield parseShape('line', ...getMember('coordinates'));
         break;
       case 'MultiLineString':
-        for (const item of iterateItems(...getMember('coordinates')))
+        for (const item of iterateItems(...getMember('coordinates'))) {
           yield parseShape('line', ...item);
+        }
         break;
       case 'Polygon':
         yield* readPolygon(...getMember('coordinates'));

@@ -17,8 +17,9 @@ export function parseGpxCoordinate(element: XmlElement): Coordinate {
 
 export function* readGpxShapes(text: string): Generator<Shape> {
   const document = parseXml(text, ['trkseg', 'trkpt', 'rte', 'rtept', 'rpt']);
-  for (const segment of listElements(document, 'trkseg'))
+  for (const segment of listElements(document, 'trkseg')) {
     yield { kind: 'line', coordinates: listElements(segment, 'trkpt').map(parseGpxCoordinate) };
+  }
   for (const route of listElements(document, 'rte')) {
     // Garmin stores the path between route points in <gpxx:rpt> extension elements.
     const points = listElements(route, 'rtept', 'rpt');

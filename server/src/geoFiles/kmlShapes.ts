@@ -39,8 +39,9 @@ export function* readKmlShapes(text: string): Generator<Shape> {
   const document = parseXml(text, [...GEOMETRY_NAMES, 'innerBoundaryIs', 'coordinates', 'coord']);
   for (const element of listElements(document, ...GEOMETRY_NAMES)) {
     if (element.localName === 'Track') yield { kind: 'line', coordinates: parseTrack(element) };
-    if (element.localName === 'LineString')
+    if (element.localName === 'LineString') {
       yield { kind: 'line', coordinates: parseCoordinateList(element) };
+    }
     if (element.localName === 'LinearRing') {
       const isInner = element.parentName === 'innerBoundaryIs';
       yield {

@@ -13,8 +13,9 @@ export const GEO_FILE_LIMITS = {
 type LimitName = keyof typeof GEO_FILE_LIMITS;
 
 export function assertWithinLimit(name: LimitName, value: number): void {
-  if (value > GEO_FILE_LIMITS[name])
+  if (value > GEO_FILE_LIMITS[name]) {
     throw new OperatorError(`${name} ${value} exceeds the limit (${GEO_FILE_LIMITS[name]})`);
+  }
 }
 
 /** `pattern` must have the `g` flag. */

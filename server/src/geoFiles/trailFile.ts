@@ -51,10 +51,11 @@ function assertAxisOrder(line: Coordinate[]): void {
 
 /** Each line becomes one segment; separate lines are never joined. */
 function buildTrail(lines: Coordinate[][]): Trail {
-  if (lines.length === 0)
+  if (lines.length === 0) {
     throw new OperatorError(
       'File has no line: expected a track, route or LineString with 2 or more distinct points',
     );
+  }
   lines.forEach(assertAxisOrder);
   assertWithinLimit('lengthKm', measureLinesKm(lines));
   const segments = lines.map((line, index) => ({ id: index + 1, polyline: encodePolyline(line) }));

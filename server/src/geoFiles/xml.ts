@@ -66,8 +66,9 @@ export function parseXml(xmlText: string, localNames: readonly string[]): XmlEle
     assertWithinLimit('xmlEntityErrorCount', ++entityErrorCount);
     parser.resume();
   };
-  for (let offset = 0; offset < xmlText.length; offset += CHUNK_LENGTH)
+  for (let offset = 0; offset < xmlText.length; offset += CHUNK_LENGTH) {
     parser.write(xmlText.slice(offset, offset + CHUNK_LENGTH));
+  }
   parser.close();
   return root;
 }

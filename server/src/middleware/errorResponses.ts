@@ -7,7 +7,7 @@ export const INVALID_REQUEST_USER_MESSAGE =
   'Goodspoke couldn’t understand that request. Check for an app update and try again.';
 
 /** Express and body-parser report bad requests as errors with a 4xx `status`. */
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const {
     status = 500,
@@ -21,12 +21,13 @@ export function toApiError(error: unknown): ApiError {
       userMessage: 'That’s too large to send.',
     });
   }
-  if (status >= 400 && status < 500)
+  if (status >= 400 && status < 500) {
     return new ApiError(400, {
       code: 'malformed_request',
       message,
       userMessage: INVALID_REQUEST_USER_MESSAGE,
     });
+  }
   return new ApiError(500, {
     code: 'internal_error',
     message: 'unexpected server error',

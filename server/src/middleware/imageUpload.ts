@@ -17,8 +17,9 @@ export async function readUploadedFile(request: Request, response: Response): Pr
     void parseMultipartBody(request, response, resolve);
   });
   if (!error && request.file) return request.file.buffer;
-  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
     throw new ApiError(413, IMAGE_FILE_TOO_LARGE_ERROR);
+  }
   throw new ApiError(400, {
     code: 'image_file_missing',
     message: `expected one file in multipart field "${FILE_FIELD_NAME}": ${error ? (error as Error).message : 'none received'}`,

@@ -47,6 +47,7 @@ export const ADMIN_OPERATIONS: OperationTable = {
     operationId: 'saveChallenge',
     summary: "Set a month's target, charity and rate, and evaluate the target",
     jsonBody: challengeInputSchema,
+    errorCodes: { 409: ['donation_paid'] },
     responses: { 200: adminMonthSchema },
   },
   'PUT /admin/months/{month}/donation': {

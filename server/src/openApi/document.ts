@@ -77,8 +77,9 @@ function buildSuccessResponse(status: string, body: ResponseBody): ResponseConfi
 
 function buildResponses(operation: Operation): RouteConfig['responses'] {
   const responses: RouteConfig['responses'] = { default: ERROR_RESPONSE_REFERENCE };
-  for (const [status, body] of Object.entries(operation.responses))
+  for (const [status, body] of Object.entries(operation.responses)) {
     responses[status] = buildSuccessResponse(status, body);
+  }
   for (const [status, codes] of Object.entries(operation.errorCodes ?? {})) {
     const description = formatCodes([...codes, ...(COMMON_ERROR_CODES[Number(status)] ?? [])]);
     responses[status] = { ...ERROR_RESPONSE_REFERENCE, description };
@@ -132,8 +133,9 @@ export function buildOpenApiDocument(): object {
     },
     content: { [JSON_MEDIA_TYPE]: { schema: { $ref: '#/components/schemas/Error' } } },
   });
-  for (const [route, operation] of Object.entries(OPERATIONS))
+  for (const [route, operation] of Object.entries(OPERATIONS)) {
     registry.registerPath(buildRouteConfig(route, operation));
+  }
 
   const definitions = [...Object.values(COMPONENT_SCHEMAS), ...registry.definitions];
   return new OpenApiGeneratorV31(definitions).generateDocument({

@@ -97,8 +97,9 @@ export function createDeleteAccountRouter(dependencies: Dependencies): Router {
     .get((_request, response) => sendForm(response, 'deletionRequest'))
     .post(parseFormBody, async (request, response) => {
       const { data, error } = codeRequestSchema.safeParse(typedValuesSchema.parse(request.body));
-      if (error)
+      if (error) {
         return sendForm(response.status(400), 'deletionRequest', z.flattenError(error).fieldErrors);
+      }
       await sendOneTimeCode(dependencies, 'delete_account', data.email, request.ip ?? '');
       sendForm(response, 'deletionConfirmation');
     })
@@ -110,12 +111,13 @@ export function createDeleteAccountRouter(dependencies: Dependencies): Router {
       const { data, error } = codeVerificationSchema.safeParse(
         typedValuesSchema.parse(request.body),
       );
-      if (error)
+      if (error) {
         return sendForm(
           response.status(400),
           'deletionConfirmation',
           z.flattenError(error).fieldErrors,
         );
+      }
       const isDeleted = await deleteAccountWithCode(dependencies, data);
       sendPage(response, organiser, 'message', isDeleted ? DELETED_MESSAGE : NO_ACCOUNT_MESSAGE);
     })

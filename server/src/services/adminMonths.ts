@@ -93,8 +93,9 @@ export function saveChallenge(
       storedChallenge && targetMeters <= Math.max(storedChallenge.targetMeters, communityMeters)
         ? storedChallenge.targetReachedAt
         : null;
-    if (storedChallenge?.targetReachedAt && !targetReachedAt)
+    if (storedChallenge?.targetReachedAt && !targetReachedAt) {
       await assertUnpaid(transaction, month);
+    }
     await challenges.upsertChallenge({
       month,
       targetMeters,
@@ -116,18 +117,20 @@ export function recordDonation(
   payment: DonationPayment,
 ): Promise<void> {
   return runAdminTransaction(dependencies, actorId, async (transaction) => {
-    if (toUkMoment(payment.paymentDate).isAfter(dependencies.clock.getTimeMs()))
+    if (toUkMoment(payment.paymentDate).isAfter(dependencies.clock.getTimeMs())) {
       throw new ApiError(400, {
         code: 'payment_date_in_future',
         message: `paymentDate ${payment.paymentDate} is after the current UK date`,
         userMessage: 'That date is in the future. Record the payment once it has been made.',
       });
-    if (!(await transaction.challenges.findByMonth(month)))
+    }
+    if (!(await transaction.challenges.findByMonth(month))) {
       throw new ApiError(409, {
         code: 'challenge_not_set',
         message: `month ${month} has no challenge`,
         userMessage: 'Set this month’s target and charity before you record its donation.',
       });
+    }
     await transaction.donations.upsertDonation({ month, ...payment });
     await transaction.recordAction('donation_recorded', { month, ...payment });
   });

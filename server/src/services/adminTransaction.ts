@@ -20,8 +20,9 @@ export function runAdminTransaction<Result>(
 ): Promise<Result> {
   return database.runTransaction(async (transaction) => {
     // The audit log's foreign key would otherwise take this lock last, against the lock order.
-    if (!(await transaction.users.lockAgainstDeletion(actorId)))
+    if (!(await transaction.users.lockAgainstDeletion(actorId))) {
       throw createUnauthorizedError('the authenticated account was deleted');
+    }
     return operation({
       ...transaction,
       recordAction: (action, details, subjectUserId = null) =>

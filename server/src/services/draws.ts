@@ -41,12 +41,13 @@ export function runDraw(dependencies: Dependencies, actorId: string, key: DrawKe
     assertMonthClosed(month, nowMs);
     await assertNotDrawn(transaction, key, 'This draw has already been run.');
     const prizes = (await listPrizes(transaction, month)).filter((prize) => prize.draw === draw);
-    if (prizes.length === 0)
+    if (prizes.length === 0) {
       throw new ApiError(409, {
         code: 'no_prizes',
         message: `draw ${draw} of month ${month} has prizeCount 0`,
         userMessage: 'Add at least one prize before you run this draw.',
       });
+    }
 
     const entries = await lockPool(transaction, key);
     const drawnAt = toIsoString(nowMs);

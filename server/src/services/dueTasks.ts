@@ -14,11 +14,13 @@ export function listDueTasks(adminMonth: AdminMonth, currentMonth: Month): DueTa
   if (isSetupDue && adminMonth.targetKm === null) tasks.push({ kind: 'set_target', month });
   for (const { draw, prizeCount, drawnAt } of adminMonth.draws) {
     if (isSetupDue && prizeCount === 0) tasks.push({ kind: 'add_prizes', month, draw });
-    if (adminMonth.isClosed && prizeCount > 0 && drawnAt === null)
+    if (adminMonth.isClosed && prizeCount > 0 && drawnAt === null) {
       tasks.push({ kind: 'run_draw', month, draw });
+    }
   }
   const donationGbp = computeOutstandingGbp(adminMonth);
-  if (donationGbp > 0 && charityName)
+  if (donationGbp > 0 && charityName) {
     tasks.push({ kind: 'record_donation', month, donationGbp, charityName });
+  }
   return tasks;
 }

@@ -45,15 +45,17 @@ function decodeUploadPath(polyline: string): Coordinate[] {
       `polyline vertexCount ${path.length} exceeds MAX_POLYLINE_VERTEX_COUNT (${MAX_POLYLINE_VERTEX_COUNT})`,
     );
   }
-  if (!isWellFormedPolyline(polyline))
+  if (!isWellFormedPolyline(polyline)) {
     throw createInvalidPolylineError(
       'polyline is truncated or has a character outside the encoding',
     );
+  }
   const invalidIndex = path.findIndex((vertex) => !isValidCoordinate(vertex));
-  if (invalidIndex >= 0)
+  if (invalidIndex >= 0) {
     throw createInvalidPolylineError(
       `polyline vertex ${invalidIndex} is outside the latitude or longitude range`,
     );
+  }
   const lengthMeters = Math.round(measureLineMeters(path));
   if (lengthMeters > MAX_POLYLINE_METERS) {
     throw createOversizedPolylineError(

@@ -78,8 +78,9 @@ export async function uploadJourney(
       journeys.hasSyncedOverlap(userId, startedAt, endedAt),
       memberships.findTeamIdAt(userId, startedAt),
     ]);
-    if (existingRecord?.userId === userId)
+    if (existingRecord?.userId === userId) {
       return { journey: toJourney(existingRecord), isCreated: false };
+    }
     if (hasTombstone) {
       throw new ApiError(410, {
         code: 'journey_deleted',

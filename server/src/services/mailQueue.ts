@@ -23,7 +23,7 @@ function buildMailContent(dependencies: Dependencies, job: MailJob): Promise<Mai
 }
 
 /** Sends one batch of due jobs. Delivery is at least once: a crash after sending repeats the mail. */
-export async function deliverQueuedMail(dependencies: Dependencies): Promise<void> {
+async function deliverQueuedMail(dependencies: Dependencies): Promise<void> {
   const { database, mailer, config, logger } = dependencies;
   await database.mailJobs.releaseTimedOutJobs();
   for (const { id, data } of await database.mailJobs.claimJobs(BATCH_SIZE)) {

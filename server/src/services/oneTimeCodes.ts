@@ -90,8 +90,9 @@ export async function redeemOneTimeCode(
       !record ||
       Date.parse(record.expiresAt) <= clock.getTimeMs() ||
       record.attemptCount >= MAX_CODE_ATTEMPT_COUNT
-    )
+    ) {
       return 'expired';
+    }
     if (
       !timingSafeEqual(
         Buffer.from(record.codeHash),

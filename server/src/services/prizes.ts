@@ -26,22 +26,24 @@ export async function assertNotDrawn(
   userMessage = PRIZES_LOCKED_USER_MESSAGE,
 ): Promise<void> {
   const record = await draws.findDraw(key);
-  if (record)
+  if (record) {
     throw new ApiError(409, {
       code: 'already_drawn',
       message: `draw ${key.draw} of month ${key.month} ran at ${record.drawnAt}`,
       userMessage,
     });
+  }
 }
 
 export async function getPrize({ prizes }: Repositories, prizeId: string): Promise<Prize> {
   const prize = await prizes.findById(prizeId);
-  if (!prize)
+  if (!prize) {
     throw new ApiError(404, {
       code: 'prize_not_found',
       message: `prizeId ${prizeId} not found`,
       userMessage: 'We couldn’t find that prize. Another organiser may have deleted it.',
     });
+  }
   return prize;
 }
 

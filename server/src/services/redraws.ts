@@ -33,12 +33,13 @@ async function lockReplacementWinner(
       wins.map((win) => win.userId),
       randomInt,
     );
-    if (winnerId === null)
+    if (winnerId === null) {
       throw new ApiError(409, {
         code: 'pool_exhausted',
         message: `prizeId ${prize.id} has 0 eligible entrants in a pool of ${entrantIds.length}`,
         userMessage: 'Nobody else in this draw can win this prize, so it can’t be redrawn.',
       });
+    }
     if (await transaction.users.lockAgainstDeletion(winnerId)) return winnerId;
     excludedIds.add(winnerId);
   }
@@ -53,20 +54,22 @@ export function redrawPrize(
   return runPrizeTransaction(dependencies, actorId, async (transaction) => {
     const { draws, users } = transaction;
     const prize = await getPrize(transaction, prizeId);
-    if (prize.awardedAt === null)
+    if (prize.awardedAt === null) {
       throw new ApiError(409, {
         code: 'prize_not_awarded',
         message: `prizeId ${prizeId} has awardedAt null`,
         userMessage: 'Nobody has won this prize, so there is nothing to redraw.',
       });
+    }
     const redraws = await draws.listRedraws(prize);
     const redrawCount = redraws.filter((redraw) => redraw.prizeId === prizeId).length;
-    if (expectedRedrawCount !== undefined && expectedRedrawCount !== redrawCount)
+    if (expectedRedrawCount !== undefined && expectedRedrawCount !== redrawCount) {
       throw new ApiError(409, {
         code: 'already_redrawn',
         message: `expectedRedrawCount ${expectedRedrawCount} differs from redrawCount ${redrawCount}`,
         userMessage: 'This prize has just been redrawn. Close this to see its new winner.',
       });
+    }
 
     const previousWinnerId =
       prize.winnerUserId !== null && (await users.lockAgainstDeletion(prize.winnerUserId))

@@ -50,8 +50,9 @@ async function addToUserAndTeams(
   const firstUnchangedMonth = await totals.findFirstMonth(userId, changedMonths);
   if (firstUnchangedMonth === null || firstChangedMonth < firstUnchangedMonth) {
     countDeltas.push({ period: firstChangedMonth, newRiderCount: sign });
-    if (firstUnchangedMonth)
+    if (firstUnchangedMonth) {
       countDeltas.push({ period: firstUnchangedMonth, newRiderCount: -sign });
+    }
   }
   return countDeltas;
 }

@@ -18,13 +18,14 @@ export function createDrawRepository(tables) {
     },
     listSummaries: async () => {
       const summaries = new Map();
-      for (const { month, draw } of tables.listRows('prizes'))
+      for (const { month, draw } of tables.listRows('prizes')) {
         summaries.set(month + draw, {
           month,
           draw,
           prizeCount: tables.listRows('prizes', { month, draw }).length,
           drawnAt: tables.findRow('draws', { month, draw })?.drawnAt ?? null,
         });
+      }
       return [...summaries.values()];
     },
     listLiveEntries: async ({ month, draw }) => {
@@ -50,8 +51,9 @@ export function createDrawRepository(tables) {
         .map((journey) => journey.userId),
     insertDraw: async (record, entries) => {
       tables.insertRow('draws', record);
-      for (const { userId, meters } of entries)
+      for (const { userId, meters } of entries) {
         tables.insertRow('drawEntries', { month: record.month, draw: record.draw, userId, meters });
+      }
     },
     listRedraws: async ({ month, draw }) =>
       tables

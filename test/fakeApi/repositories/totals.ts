@@ -4,8 +4,9 @@ export function createTotalRepository(tables) {
   function addDelta(tableName, ownerKey, { userId, teamId, period, ...increments }) {
     const key = { ...ownerKey, period };
     const total = tables.findRow(tableName, key) ?? { meters: 0, journeyCount: 0 };
-    for (const [name, increment] of Object.entries(increments))
+    for (const [name, increment] of Object.entries(increments)) {
       total[name] = (total[name] ?? 0) + increment;
+    }
     tables.upsertRow(tableName, key, total);
   }
 

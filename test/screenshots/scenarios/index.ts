@@ -22,8 +22,9 @@ export function waitUntilRendered(page) {
   return page.evaluate(async () => {
     await window.simulator?.device.connectivity.waitUntilIdle();
     await document.fonts.ready;
-    for (const animation of document.getAnimations())
+    for (const animation of document.getAnimations()) {
       if (animation.effect.getTiming().iterations !== Infinity) animation.finish();
+    }
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });
 }

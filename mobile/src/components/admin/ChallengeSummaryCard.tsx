@@ -15,7 +15,7 @@ export function ChallengeSummaryCard({ challenge }: { challenge: MonthChallenge 
   const unit = useDistanceUnit();
   const { month, communityKm, targetKm, charityName } = challenge;
   const openEditor = (): void => navigation.navigate('AdminChallengeEditor', { month });
-  if (targetKm === null)
+  if (targetKm === null) {
     return (
       <Card variant="tinted">
         <Heading>No target yet</Heading>
@@ -26,6 +26,7 @@ export function ChallengeSummaryCard({ challenge }: { challenge: MonthChallenge 
         <Button label="Set the target" onPress={openEditor} />
       </Card>
     );
+  }
 
   const progressValue = formatProgressValue(communityKm, targetKm, unit, 0);
   const targetText = `of ${formatDistance(targetKm, unit, 0)}`;

@@ -15,15 +15,17 @@ import { RemovedDistanceNote } from './RemovedDistanceNote';
 function getStatusBadge(adminMonth: AdminMonth): BadgeProps {
   const { payment, targetReachedAt, isClosed } = adminMonth;
   const outstandingGbp = computeOutstandingGbp(adminMonth);
-  if (payment && outstandingGbp > 0)
+  if (payment && outstandingGbp > 0) {
     return {
       label: `${formatMoney(outstandingGbp)} still due`,
       icon: 'clock-alert-outline',
       color: 'warning',
     };
+  }
   if (payment) return { label: 'Paid', icon: 'check-circle', color: 'accent' };
-  if (targetReachedAt)
+  if (targetReachedAt) {
     return { label: 'Target reached, payment due', icon: 'clock-alert-outline', color: 'warning' };
+  }
   return {
     label: isClosed ? 'Target not reached' : 'Due when the target is reached',
     icon: 'flag-checkered',

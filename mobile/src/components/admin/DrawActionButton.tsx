@@ -21,7 +21,7 @@ export function DrawActionButton({ detail }: { detail: DrawDetail }): ReactNode 
   const [runDraw, { isSuccess }] = useRunDrawMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { month, draw } = detail;
-  if (detail.prizes.length === 0)
+  if (detail.prizes.length === 0) {
     return (
       <Button
         icon="plus"
@@ -29,6 +29,7 @@ export function DrawActionButton({ detail }: { detail: DrawDetail }): ReactNode 
         onPress={() => navigation.navigate('AdminPrizeEditor', { month, draw })}
       />
     );
+  }
   return (
     <>
       <Button

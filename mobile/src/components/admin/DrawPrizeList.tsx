@@ -17,13 +17,15 @@ function getDrawLinkText({ adminMonth, summary }: DrawPrizeListProps): {
   label: string;
   description: string;
 } {
-  if (summary.drawnAt)
+  if (summary.drawnAt) {
     return {
       label: 'See the result',
       description: `Drawn on ${formatDate(Date.parse(summary.drawnAt))}`,
     };
-  if (adminMonth.isClosed && summary.prizeCount > 0)
+  }
+  if (adminMonth.isClosed && summary.prizeCount > 0) {
     return { label: 'Run the draw', description: 'Check the riders, then pick the winners' };
+  }
   return {
     label: 'See who’s in the draw',
     description: adminMonth.isClosed

@@ -16,11 +16,12 @@ function getBannerProps(detail: DrawDetail): ComponentProps<typeof Banner> {
         }
       : { tone: 'info', message: `${record} Nobody had qualified, so no prizes were awarded.` };
   }
-  if (!detail.isClosed)
+  if (!detail.isClosed) {
     return {
       tone: 'info',
       message: `This draw opens on ${formatDate(Date.parse(detail.closesAt))}. Riders have ${UPLOAD_GRACE_DAY_COUNT} days after the month ends to upload their rides, so the list can still change.`,
     };
+  }
   return prizes.length > 0
     ? { tone: 'info', message: 'The month has closed. Check the riders below, then run the draw.' }
     : { tone: 'warning', message: 'This draw has no prizes. Add one before you run it.' };

@@ -11,16 +11,19 @@ function describeStatus({
   rejectReason,
   isLateUpload,
 }: Journey | LocalJourney): BadgeProps {
-  if (status === 'pending_upload')
+  if (status === 'pending_upload') {
     return { label: 'Waiting to upload', icon: 'cloud-upload-outline', color: 'warning' };
-  if (status === 'rejected')
+  }
+  if (status === 'rejected') {
     return { label: rejectReason ?? 'Not counted', icon: 'close-circle-outline', color: 'danger' };
-  if (isLateUpload)
+  }
+  if (isLateUpload) {
     return {
       label: 'Uploaded late: all-time totals only',
       icon: 'clock-alert-outline',
       color: 'warning',
     };
+  }
   return { label: 'Synced', icon: 'check-circle-outline', color: 'success' };
 }
 

@@ -48,8 +48,9 @@ export function JourneyStatusBanner({ journey }: { journey: Journey | LocalJourn
       />
     );
   }
-  if (journey.status === 'rejected')
+  if (journey.status === 'rejected') {
     return <Banner tone="danger" message={`This ride doesn’t count: ${journey.rejectReason}`} />;
+  }
   return (
     journey.isLateUpload && (
       <Banner

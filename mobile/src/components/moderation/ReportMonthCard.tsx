@@ -19,10 +19,12 @@ import { ProgressBar } from '../common/ProgressBar';
 import { FigureGrid } from './FigureGrid';
 
 function describeTargetStatus(row: ReportRow, nowMs: number): BadgeProps {
-  if (row.isTargetReached)
+  if (row.isTargetReached) {
     return { label: 'Target reached', icon: 'check-circle', color: 'accent' };
-  if (row.targetKm === null)
+  }
+  if (row.targetKm === null) {
     return { label: 'No target', icon: 'flag-off-outline', color: 'textMuted' };
+  }
   return isMonthClosed(row.month, nowMs)
     ? { label: 'Target missed', icon: 'flag-outline', color: 'textMuted' }
     : { label: 'In progress', icon: 'progress-clock', color: 'textMuted' };

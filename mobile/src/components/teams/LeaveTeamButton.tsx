@@ -7,8 +7,9 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 
 function describeConsequence({ members, captainId }: Team, userId: string): string {
   const successor = members.find((member) => member.userId !== userId);
-  if (!successor)
+  if (!successor) {
     return 'You’re its only rider, so the team and its distance will be deleted. You keep your own rides and totals.';
+  }
   const consequence = 'Your distance so far stays with the team, and you keep your own totals.';
   return captainId === userId
     ? `${consequence} ${successor.displayName ?? 'The longest-standing rider'} will become captain.`

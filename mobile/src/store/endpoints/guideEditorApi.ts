@@ -52,8 +52,9 @@ const guideEditorApi = baseApi.injectEndpoints({
     uploadImage: builder.mutation<UploadedImage, PickedFile>({
       queryFn: (file, queryApi) =>
         runUserQuery(queryApi, ({ services, userId }) => {
-          if ((file.sizeBytes ?? 0) > MAX_IMAGE_FILE_BYTES)
+          if ((file.sizeBytes ?? 0) > MAX_IMAGE_FILE_BYTES) {
             throw new RequestError({ ...IMAGE_FILE_TOO_LARGE_ERROR, status: null });
+          }
           const body = new FormData();
           file.appendToForm(body, 'file');
           return services.apiClient.requestJson(userId, {

@@ -24,8 +24,9 @@ interface QueryData {
 
 /** Returns `data` if it is `Persisted`, the first page of a paged result, or null. */
 function selectPersistedData(data: QueryData | null | undefined): QueryData | null {
-  if (data?.pages?.[0]?.fetchedAtMs)
+  if (data?.pages?.[0]?.fetchedAtMs) {
     return { pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) };
+  }
   return data?.fetchedAtMs ? data : null;
 }
 

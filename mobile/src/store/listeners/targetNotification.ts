@@ -27,8 +27,9 @@ function notifyIfNewlyReached(challenge: MonthChallenge): AppThunk {
   return async (dispatch, getState, { storage, platform }) => {
     const { month, targetReachedAt } = challenge;
     const { user } = getState().session;
-    if (!user || !targetReachedAt || Date.parse(targetReachedAt) < Date.parse(user.createdAt))
+    if (!user || !targetReachedAt || Date.parse(targetReachedAt) < Date.parse(user.createdAt)) {
       return;
+    }
     const notifiedTargets = await storage.readValue<Record<string, string>>(NOTIFIED_TARGETS_KEY);
     if (notifiedTargets?.[month] === targetReachedAt) return;
     // The first synchronisation on a device precedes the permission prompt; a later one notifies.
@@ -61,8 +62,9 @@ export function addTargetNotificationListeners(startListening: StartListening): 
     matcher: getCurrentChallenge.matchFulfilled,
     effect: ({ payload: challenge }, { dispatch }) =>
       mutex.runExclusive(async () => {
-        if (challenge.previousChallenge)
+        if (challenge.previousChallenge) {
           await dispatch(notifyIfNewlyReached(challenge.previousChallenge));
+        }
         await dispatch(notifyIfNewlyReached(challenge));
       }),
   });

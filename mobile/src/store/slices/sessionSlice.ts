@@ -27,8 +27,9 @@ export const sessionSlice = createSlice({
     },
     sessionEnded: () => initialState,
     userReceived: (state, action: PayloadAction<User>) => {
-      if (state.user?.id === action.payload.id)
+      if (state.user?.id === action.payload.id) {
         Object.assign(state.user, action.payload, state.queuedUpdate);
+      }
     },
     userUpdateQueued: (state, action: PayloadAction<QueuedUserUpdate>) => {
       if (!state.user) return;
