@@ -44,8 +44,16 @@ for (const platform of ['android', 'ios']) {
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   assertOnlyProductSources(`${bundlePath}.map`);
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath], {
-    stdio: 'inherit',
-  });
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${platform}: not compiled, because hermesc has no build for Linux on ${process.arch}`,
+    );
+  } else {
+    execFileSync(
+      hermescPath,
+      ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath],
+      { stdio: 'inherit' },
+    );
+  }
   console.log(`${platform}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB of JavaScript`);
 }
