@@ -12,13 +12,14 @@ const PERMISSIONS = {
 /** `state` holds the current statuses, and `answers` the status that each prompt produces. */
 function createFixture(operatingSystem, initialState, answers = {}) {
   const state = { accuracy: 'full', ...initialState };
-  const check = async (name) => state[name] ?? 'denied';
-  const request = async (name) => (state[name] = answers[name] ?? (await check(name)));
+  const checkPermission = async (name) => state[name] ?? 'denied';
+  const requestPermission = async (name) =>
+    (state[name] = answers[name] ?? (await checkPermission(name)));
   const library = {
     PERMISSIONS,
-    check,
-    request,
-    requestMultiple: (names) => Promise.all(names.map(request)),
+    check: checkPermission,
+    request: requestPermission,
+    requestMultiple: (names) => Promise.all(names.map(requestPermission)),
     checkLocationAccuracy: async () => {
       if (state.whenInUse !== 'granted') throw new Error('cannot_check_location_accuracy');
       return state.accuracy;
