@@ -80,3 +80,14 @@ test.each([
   await expect(app.store.dispatch(deleteAccount())).rejects.toThrow();
   expect(await app.listJourneys(user)).toMatchObject([{ status: 'pending_upload' }]);
 });
+
+test('a deletion made elsewhere does not announce the automatic ride that it ends', async () => {
+  const { app, user } = await launchSignedInApp(api);
+  await app.services.tracking.setMode('auto');
+  await app.simulator.simulateRide({ distanceMeters: 2000 });
+  expect(app.services.recorder.state.phase).toBe('recording');
+  await user.delete('/me').expect(204);
+  await app.resumeApp();
+  await waitUntil(() => app.store.getState().session.user === null);
+  expect(app.device.notifier.notifications).toEqual([]);
+});

@@ -8,6 +8,7 @@ import { accountDeleted } from './slices/appSlice';
 export function eraseLocalAccount(userId: string): AppThunk {
   return async (dispatch, getState, { tracking, uploadQueue, journeys, recordings, storage }) => {
     if (getState().session.user?.id !== userId) return;
+    dispatch(accountDeleted());
     // A ride in progress and an upload in flight both write a journey when they end.
     await tracking.deactivateUser();
     uploadQueue.setUser(null);
@@ -16,7 +17,6 @@ export function eraseLocalAccount(userId: string): AppThunk {
     await recordings.deleteByUser(userId);
     await journeys.deleteByUser(userId);
     await storage.deleteByPrefix(buildUserKey(userId, ''));
-    dispatch(accountDeleted());
     await dispatch(signOut());
   };
 }

@@ -17,7 +17,7 @@ export function notifyUser(id: string, text: NotificationText): AppThunk {
 export function announceAutomaticJourneys(savedJourneys: LocalJourney[]): AppThunk {
   return async (dispatch, getState, { journeys }) => {
     const { user } = getState().session;
-    if (!user) return;
+    if (!user || getState().app.isAccountDeleted) return;
     for (const { id } of savedJourneys) {
       const journey = await journeys.findById(user.id, id);
       if (journey?.source !== 'auto' || journey.status === 'rejected') continue;
