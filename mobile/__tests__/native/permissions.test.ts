@@ -26,10 +26,10 @@ function createFixture(operatingSystem, initialState, answers = {}) {
     },
     requestLocationAccuracy: async () => {
       if (!answers.accuracy) throw new Error('kCLErrorPromptDeclined');
-      return request('accuracy');
+      return requestPermission('accuracy');
     },
-    checkNotifications: async () => ({ status: await check('notifications') }),
-    requestNotifications: async () => ({ status: await request('notifications') }),
+    checkNotifications: async () => ({ status: await checkPermission('notifications') }),
+    requestNotifications: async () => ({ status: await requestPermission('notifications') }),
     openSettings: jest.fn(),
   };
   const geolocation = {
