@@ -31,6 +31,7 @@ export * from './journey/rejection';
 export * from './journey/RideScorer';
 export * from './journey/segments';
 export * from './journey/uploadPath';
+export * from './stats/numberFormat';
 export * from './stats/savings';
 export * from './stats/units';
 export * from './time';

@@ -2,19 +2,12 @@ import {
   convertKmToUnit,
   DISTANCE_DRAW_MIN_KM,
   type DistanceUnit,
+  formatMoney,
+  formatNumber,
   roundToDecimals,
 } from '@goodspoke/core';
 
-// Constructing Intl.NumberFormat is slow on Hermes, so there is one per decimal count.
-const numberFormats: Intl.NumberFormat[] = [];
-
-export function formatNumber(value: number, decimalCount = 0): string {
-  numberFormats[decimalCount] ??= new Intl.NumberFormat('en-GB', {
-    minimumFractionDigits: decimalCount,
-    maximumFractionDigits: decimalCount,
-  });
-  return numberFormats[decimalCount].format(roundToDecimals(value, decimalCount));
-}
+export { formatMoney, formatNumber };
 
 /** Rounds to the nearest value, except that a `km` below `goalKm` is never rounded up to the goal. */
 export function formatProgressValue(
@@ -46,11 +39,6 @@ export function formatDistance(km: number, unit: DistanceUnit, decimalCount = 1)
 export function formatRemainingDistance(km: number, unit: DistanceUnit): string {
   const value = Math.max(0.1, -roundToDecimals(-convertKmToUnit(km, unit), 1));
   return `${formatNumber(value, 1)}\u00A0${unit}`;
-}
-
-/** "£500" or "£6.84" */
-export function formatMoney(amountGbp: number): string {
-  return `£${formatNumber(amountGbp, Number.isInteger(amountGbp) ? 0 : 2)}`;
 }
 
 /** "3.9 kg" or "105 kg" */

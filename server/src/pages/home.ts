@@ -1,11 +1,16 @@
-import { countDaysLeft, getMonth, type MonthChallenge, toUkMoment } from '@goodspoke/core';
+import {
+  countDaysLeft,
+  formatMoney,
+  getMonth,
+  type MonthChallenge,
+  toUkMoment,
+} from '@goodspoke/core';
 import type { Dependencies } from '../dependencies';
 import { getMonthChallenge } from '../services/challenges';
 import { loadTrail } from '../services/trails';
 import { getTrailOutline, type TrailOutline } from './trailOutline';
 
 const kmFormat = new Intl.NumberFormat('en-GB');
-const moneyFormat = new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'GBP' });
 
 interface HomeContext {
   challenge: MonthChallenge;
@@ -15,10 +20,6 @@ interface HomeContext {
   target: { kmText: string; donationText: string } | null;
   totalDonatedText: string | null;
   outline: TrailOutline;
-}
-
-function formatMoney(amountGbp: number): string {
-  return moneyFormat.format(amountGbp).replace(/\.00$/, '');
 }
 
 /** Holds community figures only, and nothing about any user. */
